@@ -1,0 +1,3 @@
+export * from './accountSchemas.js';
+export * from './organizationSchemas.js';
+export * from './subscriptions.js';

@@ -1,0 +1,16 @@
+export const LIMITS = {
+  jsonBodyBytes: 1024 * 1024,
+  stopsPerManifest: 400,
+  eventsPerRequest: 500,
+  positionsPerRequest: 500,
+  pageSize: 500,
+  nameLength: 120,
+  addressLength: 300,
+  notesLength: 2000,
+  eventNoteLength: 140,
+  announcementLength: 280,
+  vehicleCapacity: 90,
+  scheduleDays: 366,
+  importFileBytes: 10 * 1024 * 1024,
+  importRowCount: 50_000,
+};

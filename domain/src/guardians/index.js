@@ -1,0 +1,2 @@
+export * from './absenceSchemas.js';
+export * from './riderTrips.js';

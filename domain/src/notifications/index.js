@@ -1,0 +1,3 @@
+export * from './alertSettings.js';
+export * from './notificationSchemas.js';
+export * from './timedAlertRules.js';

@@ -1,0 +1,3 @@
+export * from './eta.js';
+export * from './positionRules.js';
+export * from './positionSchemas.js';

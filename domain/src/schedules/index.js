@@ -1,0 +1,2 @@
+export * from './expandSchedule.js';
+export * from './scheduleSchemas.js';

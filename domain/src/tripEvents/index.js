@@ -1,0 +1,3 @@
+export * from './applyTripEvent.js';
+export * from './rideStates.js';
+export * from './tripEventSchemas.js';
