@@ -1,0 +1,64 @@
+import { hash } from 'node:crypto';
+import { MINUTE_MS } from '@ridebell/domain';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { HttpError } from './errors.js';
+
+const WINDOW_MINUTES = 15;
+const ATTEMPTS_PER_ACCOUNT = 10;
+// Everyone at a school can share one IP address.
+const ATTEMPTS_PER_IP_ADDRESS = 300;
+
+async function consumePoint(limiter, key) {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    const retryMinutes = Math.ceil(rejection.msBeforeNext / MINUTE_MS);
+    const message = `Too many attempts: the limit is ${limiter.points} per ${WINDOW_MINUTES} minutes. Try again in ${retryMinutes} min.`;
+    throw new HttpError(429, 'rate_limited', message);
+  }
+}
+
+function createRateLimit(database, name) {
+  const createLimiter = (scope, points) =>
+    new RateLimiterPostgres({
+      storeClient: database.$client,
+      storeType: 'pool',
+      tableName: 'rate_limit_counters',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: `${name}:${scope}`,
+      points,
+      duration: WINDOW_MINUTES * 60,
+    });
+  const accountLimiter = createLimiter('account', ATTEMPTS_PER_ACCOUNT);
+  const ipAddressLimiter = createLimiter('ip', ATTEMPTS_PER_IP_ADDRESS);
+
+  async function countAttempt({ account, ipAddress }) {
+    await consumePoint(accountLimiter, hash('sha256', account));
+    await consumePoint(ipAddressLimiter, ipAddress);
+  }
+
+  return {
+    countAttempt,
+
+    /** Runs `attempt` and counts it only if it throws. Counting first also limits parallel attempts. */
+    async limitFailures(caller, attempt) {
+      await countAttempt(caller);
+      const result = await attempt();
+      await accountLimiter.reward(hash('sha256', caller.account));
+      await ipAddressLimiter.reward(caller.ipAddress);
+      return result;
+    },
+  };
+}
+
+/** The counters are in PostgreSQL, so the limits hold across server processes. */
+export function createRateLimits(database) {
+  return {
+    passwordCheck: createRateLimit(database, 'password_check'),
+    codeRequest: createRateLimit(database, 'code_request'),
+    codeCheck: createRateLimit(database, 'code_check'),
+    inviteCode: createRateLimit(database, 'invite_code'),
+  };
+}

@@ -1,0 +1,51 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { notifications, pushTokens } from '../db/schema/index.js';
+import { runInTransaction } from '../db/transactions.js';
+import { requireResource } from '../http/errors.js';
+import { definePagination } from '../http/pagination.js';
+import { TEST_MESSAGE } from './messages/noticeMessages.js';
+import { serializeNotification } from './serializeNotification.js';
+import { storeAlerts } from './storeAlerts.js';
+
+export const fetchNotificationPage = definePagination(
+  [{ column: notifications.sequence, schema: z.int(), getValue: (row) => row.sequence }],
+  { isDescending: true },
+);
+
+function isUnreadFor(userId) {
+  return and(eq(notifications.userId, userId), isNull(notifications.readAt));
+}
+
+export async function listNotifications({ database }, userId, { manifestId, ...pageQuery }) {
+  const { items, nextCursor } = await fetchNotificationPage(
+    database.select().from(notifications),
+    and(eq(notifications.userId, userId), manifestId && eq(notifications.manifestId, manifestId)),
+    pageQuery,
+  );
+  const unreadCount = await database.$count(notifications, isUnreadFor(userId));
+  return { items: items.map(serializeNotification), nextCursor, unreadCount };
+}
+
+export async function markNotificationRead({ database, clock }, userId, notificationId) {
+  const [notification] = await database
+    .update(notifications)
+    .set({ readAt: sql`coalesce(${notifications.readAt}, ${clock.now()})` })
+    .where(and(eq(notifications.id, notificationId), eq(notifications.userId, userId)))
+    .returning({ id: notifications.id });
+  requireResource(notification, 'alert');
+}
+
+export async function markAllNotificationsRead({ database, clock }, userId) {
+  await database.update(notifications).set({ readAt: clock.now() }).where(isUnreadFor(userId));
+}
+
+/** Returns the notification with `isPushed`, which is false without a push gateway or a token. */
+export function sendTestAlert(context, userId) {
+  return runInTransaction(context, async (transaction) => {
+    const recipient = { userId, recipientType: null, riderIds: [] };
+    const [notification] = await storeAlerts(transaction, [{ ...TEST_MESSAGE, kind: 'test', recipient }]);
+    const tokenCount = await transaction.database.$count(pushTokens, eq(pushTokens.userId, userId));
+    return { ...notification, isPushed: Boolean(context.pushGateway) && tokenCount > 0 };
+  });
+}

@@ -1,0 +1,45 @@
+import { indexById, listDistinct } from '@ridebell/domain';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { notifications, users } from '../db/schema/index.js';
+import { fetchNotificationPage } from './inbox.js';
+import { serializeNotification } from './serializeNotification.js';
+
+function getPushStatus({ pushSentAt, pushFailedAt, pushSkipReason, isQueued }) {
+  if (pushSentAt) return 'sent';
+  if (isQueued) return 'pending';
+  if (pushFailedAt) return 'failed';
+  return pushSkipReason ?? 'no_device';
+}
+
+function listUnlinkedRiders({ manifest, audience }) {
+  const riders = listDistinct([...manifest.riders, ...manifest.stops.map((stop) => stop.rider)]);
+  return [...indexById(riders).values()]
+    .filter((rider) => !audience.linkedMembersByRiderId.has(rider.id))
+    .map(({ id, name }) => ({ id, name }));
+}
+
+/** Lists a manifest's alerts to linked users with their delivery, and the riders whom none reaches. */
+export async function listDeliveries({ database }, snapshot, pageQuery) {
+  const { items, nextCursor } = await fetchNotificationPage(
+    database
+      .select({
+        ...getTableColumns(notifications),
+        displayName: users.displayName,
+        isQueued: sql`exists (select from push_outbox where notification_id = ${notifications.id})`,
+      })
+      .from(notifications)
+      .innerJoin(users, eq(users.id, notifications.userId)),
+    and(eq(notifications.manifestId, snapshot.manifest.id), eq(notifications.recipientType, 'linked')),
+    pageQuery,
+  );
+  return {
+    items: items.map((row) => ({
+      ...serializeNotification(row),
+      userId: row.userId,
+      displayName: row.displayName,
+      pushStatus: getPushStatus(row),
+    })),
+    nextCursor,
+    unlinkedRiders: listUnlinkedRiders(snapshot),
+  };
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { listManifestRiderIds } from '@ridebell/domain';
+import { HttpError } from '../http/errors.js';
+import { listRecipientRiders } from './alerts/tripEventAlerts.js';
+import { createAnnouncementMessage } from './messages/noticeMessages.js';
+import { listRecipients } from './recipients.js';
+import { storeTimedAlerts } from './storeTimedAlerts.js';
+
+/** Sends dispatch's message to a manifest's linked users and driver, once per `id`. */
+export async function sendAnnouncement(context, { manifest, audience }, { id = randomUUID(), message }) {
+  if (!manifest.isPublished) {
+    throw new HttpError(422, 'manifest_draft', 'Schedule this trip before sending an announcement.');
+  }
+  const recipients = listRecipients(audience, {
+    riderIds: listManifestRiderIds(manifest),
+    driverIds: [manifest.driverId],
+  });
+  const candidates = recipients.map((recipient) => {
+    const riders = listRecipientRiders(manifest, recipient);
+    return {
+      kind: 'announcement',
+      recipient,
+      manifest,
+      key: `announcement:${manifest.id}:${id}`,
+      level: 1,
+      createMessage: () => createAnnouncementMessage({ manifest, riders, organization: audience.organization }, message),
+    };
+  });
+  await storeTimedAlerts(context, candidates);
+  return { id, message, recipientCount: recipients.length };
+}

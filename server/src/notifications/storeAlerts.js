@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { indexById, listDistinct } from '@ridebell/domain';
+import { sql } from 'drizzle-orm';
+import { defineBulkInsert, definePreparedQuery } from '../db/queryHelpers.js';
+import { notifications, riders } from '../db/schema/index.js';
+import { enqueuePushes } from './delivery/pushOutbox.js';
+import { getPushExpiry, isProximityAlert, listPushSkipReasons } from './pushPolicy.js';
+import { serializeNotification } from './serializeNotification.js';
+
+const insertNotifications = defineBulkInsert(notifications);
+
+const queryRiderDropoffs = definePreparedQuery('rider_dropoffs', (database) =>
+  database
+    .select({ id: riders.id, defaultDropoff: riders.defaultDropoff, riderUserId: riders.riderUserId })
+    .from(riders)
+    .where(sql`${riders.id} = any(${sql.placeholder('riderIds')})`),
+);
+
+async function loadProximityRiders(database, alerts) {
+  const riderIds = listDistinct(alerts.filter(isProximityAlert).map((alert) => alert.stop.riderId));
+  return indexById(riderIds.length > 0 ? await queryRiderDropoffs(database, { riderIds }) : []);
+}
+
+function createNotification(alert, pushSkipReason, now) {
+  const { kind, title, body, namedUserId, recipient, manifest, event, orgId } = alert;
+  return {
+    id: randomUUID(),
+    userId: recipient.userId,
+    recipientType: recipient.recipientType,
+    riderIds: recipient.riderIds,
+    orgId: manifest?.orgId ?? orgId ?? null,
+    manifestId: manifest?.id ?? null,
+    eventId: event?.id ?? null,
+    namedUserId,
+    kind,
+    title,
+    body,
+    createdAt: now,
+    readAt: null,
+    pushSkipReason,
+    pushExpiresAt: getPushExpiry(alert, now),
+  };
+}
+
+/**
+ * Stores alerts and their pushes in the transaction that stores their cause, and sends them after
+ * it commits. An alert is `{ kind, title, body, recipient, manifest?, orgId?, stop?, event?,
+ * isMinor?, namedUserId? }`. Returns the notifications.
+ */
+export async function storeAlerts(transaction, alerts) {
+  if (alerts.length === 0) return [];
+  const { database, now, pushGateway, pushWorker, realtime } = transaction;
+  const skipReasons = listPushSkipReasons(alerts, await loadProximityRiders(database, alerts), now);
+  const rows = alerts.map((alert, index) =>
+    createNotification(alert, pushGateway ? skipReasons[index] : 'unavailable', now),
+  );
+  await insertNotifications(database, rows);
+  const pushCount = await enqueuePushes(database, rows.filter((row) => !row.pushSkipReason), now);
+
+  transaction.afterCommit(() => {
+    for (const row of rows) realtime.publishAlert(row.userId, serializeNotification(row));
+    if (pushCount > 0) pushWorker.requestDelivery();
+  });
+  return rows.map(serializeNotification);
+}

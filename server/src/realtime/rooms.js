@@ -1,0 +1,22 @@
+export function getUserRoom(userId) {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId) {
+  return `session:${sessionId}`;
+}
+
+export function getManifestRoom(manifestId) {
+  return `manifest:${manifestId}`;
+}
+
+export function getOrganizationRoom(orgId) {
+  return `organization:${orgId}`;
+}
+
+/** Lists this process's sockets that are in at least one of `rooms`. */
+export function listLocalSockets(io, rooms) {
+  const { adapter, sockets } = io.sockets;
+  const socketIds = new Set(rooms.flatMap((room) => [...(adapter.rooms.get(room) ?? [])]));
+  return [...socketIds].map((socketId) => sockets.get(socketId)).filter(Boolean);
+}
