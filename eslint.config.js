@@ -44,7 +44,9 @@ const WORKSPACE_ZONES = [
 
 const SERVER_LAYER_ZONES = SERVER_LAYERS.slice(1).map((layer, index) => ({
   target: layer.map(getServerDirectory),
-  from: SERVER_LAYERS.slice(0, index + 1).flat().map(getServerDirectory),
+  from: SERVER_LAYERS.slice(0, index + 1)
+    .flat()
+    .map(getServerDirectory),
 }));
 
 const PROPERTIES_MISSING_IN_HERMES = [

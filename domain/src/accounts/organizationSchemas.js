@@ -22,7 +22,10 @@ const MAX_RIDERS_PER_APPROVAL = 50;
 export const organizationSchema = z.object({
   name: createRequiredTextSchema('Name'),
   type: z.enum(ORGANIZATION_TYPES, 'Choose a type'),
-  timeZone: createRequiredTextSchema('Time zone').refine(isValidTimeZone, 'Choose a valid time zone'),
+  timeZone: createRequiredTextSchema('Time zone').refine(
+    isValidTimeZone,
+    'Choose a valid time zone',
+  ),
   timeFormat: z.enum(TIME_FORMATS).optional(),
   distanceUnit: z.enum(DISTANCE_UNITS).optional(),
   phone: phoneSchema,

@@ -68,7 +68,10 @@ export function getLocalTime(instant, timeZone) {
 export function resolveLocalTime(date, localTime, timeZone) {
   const instantAtUtc = `${date}T${localTime}:00.000Z`;
   const [withEarlierOffset, withLaterOffset] = [-DAY_MS, DAY_MS].map((shiftMs) =>
-    addMinutes(instantAtUtc, -getUtcOffsetMinutes(addMilliseconds(instantAtUtc, shiftMs), timeZone)),
+    addMinutes(
+      instantAtUtc,
+      -getUtcOffsetMinutes(addMilliseconds(instantAtUtc, shiftMs), timeZone),
+    ),
   );
   const isMatch = (instant) => getLocalTimestamp(instant, timeZone) === instantAtUtc;
   return [withEarlierOffset, withLaterOffset].find(isMatch) ?? withEarlierOffset;

@@ -41,8 +41,13 @@ function listStopErrors({ kind, stops }) {
   }
   const pinErrors = stops
     .filter((stop) => !hasCoordinates(stop.place))
-    .map((stop) => createStopError(stop, 'pin_required', `${formatPlace(stop.place)} needs a map pin`));
-  return [...(kind === 'group' ? listGroupStopErrors(stops) : listSequenceErrors(stops)), ...pinErrors];
+    .map((stop) =>
+      createStopError(stop, 'pin_required', `${formatPlace(stop.place)} needs a map pin`),
+    );
+  return [
+    ...(kind === 'group' ? listGroupStopErrors(stops) : listSequenceErrors(stops)),
+    ...pinErrors,
+  ];
 }
 
 function listResourceErrors(resourceType, resource) {

@@ -35,7 +35,10 @@ export function isWithinDelayAlertWindow(stop, now) {
 
 /** Returns 0 below 10 minutes of delay, 1 from 10 minutes, 2 from 25, 3 from 40, and so on. */
 export function calculateDelayLevel(delayMinutes) {
-  return Math.max(0, 1 + Math.floor((delayMinutes - DELAY_THRESHOLD_MINUTES) / DELAY_REPEAT_MINUTES));
+  return Math.max(
+    0,
+    1 + Math.floor((delayMinutes - DELAY_THRESHOLD_MINUTES) / DELAY_REPEAT_MINUTES),
+  );
 }
 
 export function isStopPastDue(stop, now) {

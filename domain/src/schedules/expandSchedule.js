@@ -41,7 +41,11 @@ export function expandScheduleDate(schedule, date, timeZone) {
   const stops = listStopsOnWeekday(schedule, getWeekday(date)).map((stop) => {
     const timeKey = getScheduleTimeKey(stop);
     if (!instantByTimeKey.has(timeKey)) {
-      const instant = resolveLocalTime(addDays(date, stop.dayOffset ?? 0), stop.localTime, timeZone);
+      const instant = resolveLocalTime(
+        addDays(date, stop.dayOffset ?? 0),
+        stop.localTime,
+        timeZone,
+      );
       if (getLocalTime(instant, timeZone) !== stop.localTime) skippedLocalTime ??= stop.localTime;
       instantByTimeKey.set(timeKey, instant);
     }

@@ -16,7 +16,10 @@ const weekdaysSchema = z
   .transform((weekdays) => listDistinct(weekdays).sort());
 
 const conflictFields = {
-  excludedDates: z.array(dateSchema).max(2 * LIMITS.scheduleDays).default([]),
+  excludedDates: z
+    .array(dateSchema)
+    .max(2 * LIMITS.scheduleDays)
+    .default([]),
   conflictPolicy: z.enum(['reject', 'draft']).default('reject'),
 };
 

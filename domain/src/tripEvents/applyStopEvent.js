@@ -38,7 +38,9 @@ const PICKUP_STATE_PHRASES = {
 function listTransitions(ride, stopType) {
   const states = replayRideHistory(ride.pickup);
   if (stopType === 'pickup') return PICKUP_EVENT_KINDS_BY_STATE[states.pickup.state] ?? [];
-  return states.pickup.state === 'onboard' ? DROPOFF_EVENT_KINDS_BY_STATE[states.dropoff.state] : [];
+  return states.pickup.state === 'onboard'
+    ? DROPOFF_EVENT_KINDS_BY_STATE[states.dropoff.state]
+    : [];
 }
 
 function isAllowedByStatus(manifest, stop, kind) {
@@ -87,7 +89,12 @@ export function applyStopEvent(manifest, { id, kind, stopId, at, byRole }) {
 
   const eventHistory = [...ride.pickup.eventHistory, { id, kind, stopId, at, byRole }];
   return createAppliedOutcome(
-    replaceRideHistory({ ...manifest, undoableStartEventId: null }, ride.pickup.id, eventHistory, at),
+    replaceRideHistory(
+      { ...manifest, undoableStartEventId: null },
+      ride.pickup.id,
+      eventHistory,
+      at,
+    ),
     { hasImpliedArrival: (kind === 'check_in' || kind === 'check_out') && !stop.arrivedAt },
   );
 }

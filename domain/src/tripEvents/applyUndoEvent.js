@@ -46,7 +46,9 @@ export function applyUndoEvent(manifest, event) {
   if (rejection) return rejection;
 
   const reopenedManifest =
-    manifest.status === 'completed' ? { ...manifest, status: 'in_progress', endedAt: null } : manifest;
+    manifest.status === 'completed'
+      ? { ...manifest, status: 'in_progress', endedAt: null }
+      : manifest;
   const eventHistory = pickup.eventHistory.slice(0, -1);
   const nextManifest = replaceRideHistory(reopenedManifest, pickup.id, eventHistory, at);
   const capacityError = findNewCapacityError(manifest, nextManifest);

@@ -1,4 +1,10 @@
-import { canServeLinkedUsers, DISPATCH_ROLES, groupBy, listDistinct, listManifestRiderIds } from '@ridebell/domain';
+import {
+  canServeLinkedUsers,
+  DISPATCH_ROLES,
+  groupBy,
+  listDistinct,
+  listManifestRiderIds,
+} from '@ridebell/domain';
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/queryHelpers.js';
 import { organizations } from '../db/schema/index.js';

@@ -24,7 +24,9 @@ export function findViewer({ manifest, audience }, userId) {
   if (!dispatchMember && !manifest.isPublished) return null;
 
   const driverMember = members.find(({ driverId }) => driverId && driverId === manifest.driverId);
-  const linkedMembers = members.filter(({ riderId }) => audience.linkedMembersByRiderId.has(riderId));
+  const linkedMembers = members.filter(({ riderId }) =>
+    audience.linkedMembersByRiderId.has(riderId),
+  );
   const primaryMember = dispatchMember ?? driverMember ?? linkedMembers[0];
   if (!primaryMember) return null;
   return {
@@ -67,5 +69,10 @@ export async function authorizeManifestDispatch(database, user, manifestId) {
     .select({ orgId: manifests.orgId })
     .from(manifests)
     .where(eq(manifests.id, manifestId));
-  return authorizeOrganization(database, user, requireResource(manifest, 'trip').orgId, DISPATCH_ROLES);
+  return authorizeOrganization(
+    database,
+    user,
+    requireResource(manifest, 'trip').orgId,
+    DISPATCH_ROLES,
+  );
 }

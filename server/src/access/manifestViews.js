@@ -32,5 +32,7 @@ function serializeLinkedManifest(manifest, viewer) {
 }
 
 export function serializeManifest(manifest, viewer) {
-  return viewer.isStaff ? serializeStaffManifest(manifest) : serializeLinkedManifest(manifest, viewer);
+  return viewer.isStaff
+    ? serializeStaffManifest(manifest)
+    : serializeLinkedManifest(manifest, viewer);
 }

@@ -16,7 +16,12 @@ export function requireSession(context) {
 /** Sets `request.actor` for a route under `/organizations/:orgId` that needs one of `roles`. */
 export function requireRole({ database }, roles) {
   return async (request, _response, next) => {
-    request.actor = await authorizeOrganization(database, request.user, request.params.orgId, roles);
+    request.actor = await authorizeOrganization(
+      database,
+      request.user,
+      request.params.orgId,
+      roles,
+    );
     next();
   };
 }

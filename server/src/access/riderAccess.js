@@ -23,7 +23,10 @@ const queryLinkedRiders = definePreparedQuery('linked_riders', (database) =>
 /** Lists `{ rider, organization, role }` for each rider that a user is, or is a guardian of. */
 export async function listLinkedRiders(database, userId) {
   const rows = await queryLinkedRiders(database, { userId });
-  return rows.map((row) => ({ ...row, role: row.rider.riderUserId === userId ? 'rider' : 'guardian' }));
+  return rows.map((row) => ({
+    ...row,
+    role: row.rider.riderUserId === userId ? 'rider' : 'guardian',
+  }));
 }
 
 async function findDispatchedRider(database, userId, riderId) {
@@ -46,7 +49,9 @@ async function findDispatchedRider(database, userId, riderId) {
 
 /** Returns the actor, with its `rider`, for a request that a linked user or dispatch may make. */
 export async function authorizeRider(database, user, riderId) {
-  const link = (await listLinkedRiders(database, user.id)).find(({ rider }) => rider.id === riderId);
+  const link = (await listLinkedRiders(database, user.id)).find(
+    ({ rider }) => rider.id === riderId,
+  );
   if (link && canServeLinkedUsers(link.organization)) return { ...link, user };
   const dispatchedRider = await findDispatchedRider(database, user.id, riderId);
   if (link && !dispatchedRider) throw createServiceUnavailableError();

@@ -45,7 +45,9 @@ export async function openDatabase(databaseUrl, logger) {
   } catch (error) {
     await pool.end();
     const { message, code } = error.cause ?? error;
-    throw new Error(`Cannot open the database at DATABASE_URL: ${message || code}`, { cause: error });
+    throw new Error(`Cannot open the database at DATABASE_URL: ${message || code}`, {
+      cause: error,
+    });
   }
   return createDrizzle(pool);
 }

@@ -6,7 +6,11 @@ import { drivers, manifests, riders, stops, vehicles } from './schema/index.js';
 // A manifest summary is a manifests row with its `driver` and `vehicle`. A manifest is a summary
 // with its `stops` in `seq` order, each with its `rider`, and a group's `riders`.
 
-export const MANIFEST_DRIVER_COLUMNS = { id: drivers.id, name: drivers.name, active: drivers.active };
+export const MANIFEST_DRIVER_COLUMNS = {
+  id: drivers.id,
+  name: drivers.name,
+  active: drivers.active,
+};
 
 export const MANIFEST_VEHICLE_COLUMNS = {
   id: vehicles.id,
@@ -47,7 +51,9 @@ const queryStops = definePreparedQuery('manifest_stops', (database) => {
     .select({ ...stopColumns, rider: MANIFEST_RIDER_COLUMNS })
     .from(stops)
     .leftJoin(riders, eq(riders.id, stops.riderId))
-    .where(and(sql`${stops.manifestId} = any(${sql.placeholder('manifestIds')})`, isNull(deletedAt)))
+    .where(
+      and(sql`${stops.manifestId} = any(${sql.placeholder('manifestIds')})`, isNull(deletedAt)),
+    )
     .orderBy(stops.seq);
 });
 
@@ -96,5 +102,8 @@ export async function lockAndLoadManifests(database, condition) {
     .from(manifests)
     .where(and(condition, isNull(manifests.deletedAt)))
     .for('no key update');
-  return loadManifests(database, rows.map((row) => row.id));
+  return loadManifests(
+    database,
+    rows.map((row) => row.id),
+  );
 }

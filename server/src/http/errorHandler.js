@@ -10,7 +10,11 @@ function toHttpError(error) {
   }
   // Express and its body parser set a 4xx `status` on errors that the request caused.
   if (error.status >= 400 && error.status < 500) {
-    return new HttpError(400, 'malformed_request', 'The request has invalid JSON or an invalid URL.');
+    return new HttpError(
+      400,
+      'malformed_request',
+      'The request has invalid JSON or an invalid URL.',
+    );
   }
   if (error.cause?.code === EXCLUSION_VIOLATION) {
     return new HttpError(409, 'overlap', 'The driver or vehicle is on another trip at that time.');
@@ -30,7 +34,8 @@ export function createErrorHandler(logger) {
       return;
     }
     const { status, code, message, details } =
-      httpError ?? new HttpError(500, 'server_error', 'Something went wrong on our side. Try again.');
+      httpError ??
+      new HttpError(500, 'server_error', 'Something went wrong on our side. Try again.');
     response.status(status).json({ code, message, details });
   };
 }

@@ -10,7 +10,11 @@ function decodeCursor(cursor, schema) {
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new HttpError(400, 'invalid_cursor', 'cursor must be the nextCursor of the previous page');
+    throw new HttpError(
+      400,
+      'invalid_cursor',
+      'cursor must be the nextCursor of the previous page',
+    );
   }
 }
 

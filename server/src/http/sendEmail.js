@@ -7,6 +7,10 @@ export async function sendEmail({ mailer, logger }, email) {
   } catch (error) {
     // The message of an SMTP error can quote the recipient.
     logger.error({ code: error.code, responseCode: error.responseCode }, 'Sending an email failed');
-    throw new HttpError(503, 'email_unavailable', "We couldn't send the email. Try again in a moment.");
+    throw new HttpError(
+      503,
+      'email_unavailable',
+      "We couldn't send the email. Try again in a moment.",
+    );
   }
 }

@@ -7,7 +7,10 @@ import { requireResource } from '../http/errors.js';
 import { invalidateSnapshots } from '../realtime/changeChannel.js';
 
 function selectAlertSettings(database, userId) {
-  return database.select({ alertSettings: users.alertSettings }).from(users).where(eq(users.id, userId));
+  return database
+    .select({ alertSettings: users.alertSettings })
+    .from(users)
+    .where(eq(users.id, userId));
 }
 
 export async function getAlertSettings({ database }, userId) {
@@ -20,7 +23,10 @@ export function updateAlertSettings(context, userId, update) {
     const { database } = transaction;
     const links = await listLinkedRiders(database, userId);
     for (const riderId of Object.keys(update.riders ?? {})) {
-      requireResource(links.find(({ rider }) => rider.id === riderId), 'rider');
+      requireResource(
+        links.find(({ rider }) => rider.id === riderId),
+        'rider',
+      );
     }
     const [user] = await selectAlertSettings(database, userId).for('no key update');
     const alertSettings = mergeAlertSettings(user.alertSettings, update);

@@ -44,7 +44,9 @@ export async function markAllNotificationsRead({ database, clock }, userId) {
 export function sendTestAlert(context, userId) {
   return runInTransaction(context, async (transaction) => {
     const recipient = { userId, recipientType: null, riderIds: [] };
-    const [notification] = await storeAlerts(transaction, [{ ...TEST_MESSAGE, kind: 'test', recipient }]);
+    const [notification] = await storeAlerts(transaction, [
+      { ...TEST_MESSAGE, kind: 'test', recipient },
+    ]);
     const tokenCount = await transaction.database.$count(pushTokens, eq(pushTokens.userId, userId));
     return { ...notification, isPushed: Boolean(context.pushGateway) && tokenCount > 0 };
   });

@@ -29,7 +29,10 @@ export async function listDeliveries({ database }, snapshot, pageQuery) {
       })
       .from(notifications)
       .innerJoin(users, eq(users.id, notifications.userId)),
-    and(eq(notifications.manifestId, snapshot.manifest.id), eq(notifications.recipientType, 'linked')),
+    and(
+      eq(notifications.manifestId, snapshot.manifest.id),
+      eq(notifications.recipientType, 'linked'),
+    ),
     pageQuery,
   );
   return {

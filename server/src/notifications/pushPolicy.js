@@ -21,7 +21,11 @@ function isMutedForRider(alert, riderId, riderById) {
   if (settings.pushesAtDefaultDropoff || !isProximityAlert(alert)) return false;
   // A guardian does not wait at the school or clinic, but the rider does.
   const { defaultDropoff, riderUserId } = riderById.get(riderId);
-  return riderUserId !== recipient.userId && Boolean(defaultDropoff) && isSamePlace(defaultDropoff, stop.place);
+  return (
+    riderUserId !== recipient.userId &&
+    Boolean(defaultDropoff) &&
+    isSamePlace(defaultDropoff, stop.place)
+  );
 }
 
 function isMuted(alert, riderById) {
@@ -32,7 +36,8 @@ function isMuted(alert, riderById) {
   const isOwnAction = event?.byUserId === recipient.userId;
   return (
     isOwnAction ||
-    (recipient.recipientType === 'dispatch' && recipient.alertSettings.dispatchMutedKinds.includes(kind))
+    (recipient.recipientType === 'dispatch' &&
+      recipient.alertSettings.dispatchMutedKinds.includes(kind))
   );
 }
 

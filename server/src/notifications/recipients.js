@@ -2,7 +2,10 @@
  * Lists one recipient per user, as `{ userId, recipientType, riderIds, alertSettings }`. A user who
  * is both staff and linked to one of `riderIds` receives the alert as a linked user.
  */
-export function listRecipients(audience, { riderIds = [], driverIds = [], includesDispatch = false }) {
+export function listRecipients(
+  audience,
+  { riderIds = [], driverIds = [], includesDispatch = false },
+) {
   const recipientByUserId = new Map();
 
   function addRecipients(members, recipientType) {
@@ -19,7 +22,10 @@ export function listRecipients(audience, { riderIds = [], driverIds = [], includ
     addRecipients(audience.linkedMembersByRiderId.get(riderId) ?? [], 'linked');
   }
   if (includesDispatch) addRecipients(audience.dispatchMembers, 'dispatch');
-  addRecipients(audience.driverMembers.filter((member) => driverIds.includes(member.driverId)), 'driver');
+  addRecipients(
+    audience.driverMembers.filter((member) => driverIds.includes(member.driverId)),
+    'driver',
+  );
   return [...recipientByUserId.values()];
 }
 

@@ -7,7 +7,9 @@ export async function registerPushToken(context, session, { token, platform }) {
   const userId = session.user.id;
   await runInTransaction(context, async ({ database }) => {
     // Deleting the token of another session also deletes the pushes queued for that account.
-    await database.delete(pushTokens).where(and(eq(pushTokens.token, token), ne(pushTokens.sessionId, session.id)));
+    await database
+      .delete(pushTokens)
+      .where(and(eq(pushTokens.token, token), ne(pushTokens.sessionId, session.id)));
     // When a session's token rotates, its queued pushes move to the new token.
     await database
       .insert(pushTokens)

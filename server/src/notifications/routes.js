@@ -1,10 +1,21 @@
-import { alertSettingsUpdateSchema, announcementSchema, idSchema, listQuerySchema, pushTokenSchema } from '@ridebell/domain';
+import {
+  alertSettingsUpdateSchema,
+  announcementSchema,
+  idSchema,
+  listQuerySchema,
+  pushTokenSchema,
+} from '@ridebell/domain';
 import { loadSnapshot, requireViewer } from '../access/manifestAccess.js';
 import { createForbiddenError } from '../http/errors.js';
 import { parseInput } from '../http/parseInput.js';
 import { createRouter } from '../http/router.js';
 import { getAlertSettings, updateAlertSettings } from './alertSettings.js';
-import { listNotifications, markAllNotificationsRead, markNotificationRead, sendTestAlert } from './inbox.js';
+import {
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+  sendTestAlert,
+} from './inbox.js';
 import { listDeliveries } from './listDeliveries.js';
 import { registerPushToken } from './registerPushToken.js';
 import { sendAnnouncement } from './sendAnnouncement.js';
@@ -61,7 +72,9 @@ export function createNotificationRouter(context) {
 
   router.get('/manifests/:id/deliveries', async (request, response) => {
     const snapshot = await loadDispatchSnapshot(request);
-    response.json(await listDeliveries(context, snapshot, parseInput(listQuerySchema, request.query)));
+    response.json(
+      await listDeliveries(context, snapshot, parseInput(listQuerySchema, request.query)),
+    );
   });
 
   return router;

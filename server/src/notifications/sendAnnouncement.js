@@ -7,9 +7,17 @@ import { listRecipients } from './recipients.js';
 import { storeTimedAlerts } from './storeTimedAlerts.js';
 
 /** Sends dispatch's message to a manifest's linked users and driver, once per `id`. */
-export async function sendAnnouncement(context, { manifest, audience }, { id = randomUUID(), message }) {
+export async function sendAnnouncement(
+  context,
+  { manifest, audience },
+  { id = randomUUID(), message },
+) {
   if (!manifest.isPublished) {
-    throw new HttpError(422, 'manifest_draft', 'Schedule this trip before sending an announcement.');
+    throw new HttpError(
+      422,
+      'manifest_draft',
+      'Schedule this trip before sending an announcement.',
+    );
   }
   const recipients = listRecipients(audience, {
     riderIds: listManifestRiderIds(manifest),
@@ -23,7 +31,11 @@ export async function sendAnnouncement(context, { manifest, audience }, { id = r
       manifest,
       key: `announcement:${manifest.id}:${id}`,
       level: 1,
-      createMessage: () => createAnnouncementMessage({ manifest, riders, organization: audience.organization }, message),
+      createMessage: () =>
+        createAnnouncementMessage(
+          { manifest, riders, organization: audience.organization },
+          message,
+        ),
     };
   });
   await storeTimedAlerts(context, candidates);

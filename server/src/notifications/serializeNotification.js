@@ -1,4 +1,28 @@
 export function serializeNotification(notification) {
-  const { id, kind, title, body, recipientType, orgId, manifestId, eventId, riderIds, createdAt, readAt } = notification;
-  return { id, kind, title, body, recipientType, orgId, manifestId, eventId, riderIds, createdAt, readAt };
+  const {
+    id,
+    kind,
+    title,
+    body,
+    recipientType,
+    orgId,
+    manifestId,
+    eventId,
+    riderIds,
+    createdAt,
+    readAt,
+  } = notification;
+  return {
+    id,
+    kind,
+    title,
+    body,
+    recipientType,
+    orgId,
+    manifestId,
+    eventId,
+    riderIds,
+    createdAt,
+    readAt,
+  };
 }

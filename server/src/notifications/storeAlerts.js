@@ -11,7 +11,11 @@ const insertNotifications = defineBulkInsert(notifications);
 
 const queryRiderDropoffs = definePreparedQuery('rider_dropoffs', (database) =>
   database
-    .select({ id: riders.id, defaultDropoff: riders.defaultDropoff, riderUserId: riders.riderUserId })
+    .select({
+      id: riders.id,
+      defaultDropoff: riders.defaultDropoff,
+      riderUserId: riders.riderUserId,
+    })
     .from(riders)
     .where(sql`${riders.id} = any(${sql.placeholder('riderIds')})`),
 );
@@ -55,7 +59,11 @@ export async function storeAlerts(transaction, alerts) {
     createNotification(alert, pushGateway ? skipReasons[index] : 'unavailable', now),
   );
   await insertNotifications(database, rows);
-  const pushCount = await enqueuePushes(database, rows.filter((row) => !row.pushSkipReason), now);
+  const pushCount = await enqueuePushes(
+    database,
+    rows.filter((row) => !row.pushSkipReason),
+    now,
+  );
 
   transaction.afterCommit(() => {
     for (const row of rows) realtime.publishAlert(row.userId, serializeNotification(row));

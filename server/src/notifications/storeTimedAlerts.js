@@ -26,21 +26,29 @@ export function getCandidateId({ recipient, key }) {
 export async function storeTimedAlerts(context, candidates) {
   if (candidates.length === 0) return [];
   // Of several candidates with one id, the first is kept.
-  const candidateById = new Map(candidates.toReversed().map((candidate) => [getCandidateId(candidate), candidate]));
-  const distinctCandidates = candidates.filter((candidate) => candidateById.get(getCandidateId(candidate)) === candidate);
+  const candidateById = new Map(
+    candidates.toReversed().map((candidate) => [getCandidateId(candidate), candidate]),
+  );
+  const distinctCandidates = candidates.filter(
+    (candidate) => candidateById.get(getCandidateId(candidate)) === candidate,
+  );
 
   return runInTransaction(context, async (transaction) => {
     // A fixed row order keeps two processes from deadlocking on each other's rows.
-    const levelRows = sortBy(distinctCandidates, getCandidateId).map(({ recipient, key, level }) => ({
-      userId: recipient.userId,
-      key,
-      level,
-      createdAt: transaction.now,
-    }));
+    const levelRows = sortBy(distinctCandidates, getCandidateId).map(
+      ({ recipient, key, level }) => ({
+        userId: recipient.userId,
+        key,
+        level,
+        createdAt: transaction.now,
+      }),
+    );
     const raisedRows = await raiseAlertLevels(transaction.database, {
       rowsJson: serializeRows(alertLevels, levelRows),
     });
-    const raisedIds = new Set(raisedRows.map(({ userId, key }) => getCandidateId({ recipient: { userId }, key })));
+    const raisedIds = new Set(
+      raisedRows.map(({ userId, key }) => getCandidateId({ recipient: { userId }, key })),
+    );
     const alerts = distinctCandidates
       .filter((candidate) => raisedIds.has(getCandidateId(candidate)))
       .map((candidate) => ({ ...candidate, ...candidate.createMessage() }));

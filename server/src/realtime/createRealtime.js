@@ -4,7 +4,13 @@ import { memberships } from '../db/schema/index.js';
 import { createChangeListener } from './changeChannel.js';
 import { emitManifestUpdate } from './manifestEmitter.js';
 import { createPostgresAdapter } from './postgresAdapter.js';
-import { getManifestRoom, getOrganizationRoom, getSessionRoom, getUserRoom, listLocalSockets } from './rooms.js';
+import {
+  getManifestRoom,
+  getOrganizationRoom,
+  getSessionRoom,
+  getUserRoom,
+  listLocalSockets,
+} from './rooms.js';
 import { createSnapshotCache } from './snapshotCache.js';
 import { registerSocketAuthentication } from './socketAuthentication.js';
 

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createIdColumn, createReferenceColumn, instant } from './columns.js';
 import { organizations } from './organizations.js';
 import { drivers, riders, vehicles } from './records.js';
@@ -63,9 +73,15 @@ export const manifests = pgTable(
     index().on(table.driverId, table.date),
     index().on(table.vehicleId, table.date),
     index().on(table.scheduleId, table.scheduleDate),
-    index('manifests_active_index').on(table.orgId).where(sql`is_active`),
-    index('manifests_scheduled_index').on(table.firstStopAt).where(sql`status = 'scheduled'`),
-    index('manifests_group_riders_index').using('gin', table.riderIds).where(sql`kind = 'group'`),
+    index('manifests_active_index')
+      .on(table.orgId)
+      .where(sql`is_active`),
+    index('manifests_scheduled_index')
+      .on(table.firstStopAt)
+      .where(sql`status = 'scheduled'`),
+    index('manifests_group_riders_index')
+      .using('gin', table.riderIds)
+      .where(sql`kind = 'group'`),
     check(
       'manifests_published_complete',
       sql`not is_published or num_nulls(driver_id, vehicle_id) = 0`,

@@ -1,4 +1,12 @@
-import { bigint, bigserial, customType, integer, pgTable, timestamp, varchar } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  bigserial,
+  customType,
+  integer,
+  pgTable,
+  timestamp,
+  varchar,
+} from 'drizzle-orm/pg-core';
 
 const bytea = customType({ dataType: () => 'bytea' });
 

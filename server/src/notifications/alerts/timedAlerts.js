@@ -1,5 +1,21 @@
-import { calculateApproachMinutes, calculateDelayLevel, calculateDelayMinutes, groupBy, isStopPastDue, isWithinApproachWindow, isWithinDelayAlertWindow, listNextPendingStops, listOverdueCheckOuts } from '@ridebell/domain';
-import { createApproachMessage, createCheckOutOverdueMessage, createDelayMessage, createNoUpdateMessage, createStartOverdueMessage } from '../messages/timedMessages.js';
+import {
+  calculateApproachMinutes,
+  calculateDelayLevel,
+  calculateDelayMinutes,
+  groupBy,
+  isStopPastDue,
+  isWithinApproachWindow,
+  isWithinDelayAlertWindow,
+  listNextPendingStops,
+  listOverdueCheckOuts,
+} from '@ridebell/domain';
+import {
+  createApproachMessage,
+  createCheckOutOverdueMessage,
+  createDelayMessage,
+  createNoUpdateMessage,
+  createStartOverdueMessage,
+} from '../messages/timedMessages.js';
 import { isLinkedRecipient, listRecipients } from '../recipients.js';
 
 // These conditions hold over a period and are evaluated again and again. Each function lists
@@ -37,7 +53,8 @@ function createDelayCandidate({ recipient, facts }, { keyPrefix, level, createMe
 function listApproachCandidates(snapshot, nextStop, eta, now) {
   const { stop } = nextStop;
   const approachMinutes = calculateApproachMinutes(eta);
-  if (approachMinutes > MAX_APPROACH_THRESHOLD_MINUTES || !isWithinApproachWindow(stop, now)) return [];
+  if (approachMinutes > MAX_APPROACH_THRESHOLD_MINUTES || !isWithinApproachWindow(stop, now))
+    return [];
   return listStopRecipients(snapshot, nextStop, false)
     .filter(({ recipient }) => approachMinutes <= recipient.alertSettings.approachThresholdMinutes)
     .map(({ recipient, facts }) => ({
@@ -98,7 +115,8 @@ function listStaffCandidates({ manifest, audience }, fields) {
 
 export function listStartOverdueCandidates(snapshot, now) {
   const { manifest, audience } = snapshot;
-  if (manifest.status !== 'scheduled' || !manifest.nextStopAt || manifest.nextStopAt > now) return [];
+  if (manifest.status !== 'scheduled' || !manifest.nextStopAt || manifest.nextStopAt > now)
+    return [];
   return listStaffCandidates(snapshot, {
     kind: 'start_overdue',
     key: `start:${manifest.id}:${manifest.firstStopAt}`,
@@ -112,12 +130,15 @@ export function listCheckOutOverdueCandidates(snapshot, now) {
   const checkOutsByDueAt = groupBy(listOverdueCheckOuts(manifest, now), ({ dueAt }) => dueAt);
   return [...checkOutsByDueAt].flatMap(([dueAt, checkOuts]) => {
     const riders = checkOuts.map(({ pickup }) => pickup.rider);
-    const latestCheckInMs = Math.max(...checkOuts.map(({ pickup }) => Date.parse(pickup.checkInAt)));
+    const latestCheckInMs = Math.max(
+      ...checkOuts.map(({ pickup }) => Date.parse(pickup.checkInAt)),
+    );
     return listStaffCandidates(snapshot, {
       kind: 'check_out_overdue',
       key: `check_out:${manifest.id}:${dueAt}`,
       level: latestCheckInMs,
-      createMessage: () => createCheckOutOverdueMessage(manifest, audience.organization, { riders, dueAt }),
+      createMessage: () =>
+        createCheckOutOverdueMessage(manifest, audience.organization, { riders, dueAt }),
     });
   });
 }

@@ -1,6 +1,10 @@
 import { groupBy, indexById, listDistinct } from '@ridebell/domain';
 import { createTripChangeMessage } from '../messages/tripChangeMessage.js';
-import { describeAssignmentChange, describeRiderChange, getRiderItineraries } from '../messages/tripChangePhrases.js';
+import {
+  describeAssignmentChange,
+  describeRiderChange,
+  getRiderItineraries,
+} from '../messages/tripChangePhrases.js';
 import { listRecipients } from '../recipients.js';
 
 function listRiderPhrases(audience, { before, after }) {
@@ -37,23 +41,28 @@ function listDriverPhrases(audience, change) {
 /** Lists one `trip_changed` alert per user affected by `changes`, a list of `{ before, after }`. */
 export function listTripChangeAlerts(audience, changes) {
   const phrasesBySubjectId = groupBy(
-    changes.flatMap((change) => [...listRiderPhrases(audience, change), ...listDriverPhrases(audience, change)]),
+    changes.flatMap((change) => [
+      ...listRiderPhrases(audience, change),
+      ...listDriverPhrases(audience, change),
+    ]),
     (phrase) => phrase.subjectId,
   );
   const manifestById = indexById(changes.map((change) => change.after));
   const subjectIds = [...phrasesBySubjectId.keys()];
-  return listRecipients(audience, { riderIds: subjectIds, driverIds: subjectIds }).map((recipient) => {
-    const ownSubjectIds = audience.membersByUserId
-      .get(recipient.userId)
-      .map((member) => member.riderId ?? member.driverId);
-    const phrases = listDistinct(ownSubjectIds).flatMap((id) => phrasesBySubjectId.get(id) ?? []);
-    const riders = recipient.riderIds.map((riderId) => phrasesBySubjectId.get(riderId)[0].rider);
-    return {
-      ...createTripChangeMessage(phrases, riders),
-      kind: 'trip_changed',
-      recipient,
-      manifest: manifestById.get(phrases[0].manifestId),
-      isMinor: phrases.every((phrase) => phrase.isMinor),
-    };
-  });
+  return listRecipients(audience, { riderIds: subjectIds, driverIds: subjectIds }).map(
+    (recipient) => {
+      const ownSubjectIds = audience.membersByUserId
+        .get(recipient.userId)
+        .map((member) => member.riderId ?? member.driverId);
+      const phrases = listDistinct(ownSubjectIds).flatMap((id) => phrasesBySubjectId.get(id) ?? []);
+      const riders = recipient.riderIds.map((riderId) => phrasesBySubjectId.get(riderId)[0].rider);
+      return {
+        ...createTripChangeMessage(phrases, riders),
+        kind: 'trip_changed',
+        recipient,
+        manifest: manifestById.get(phrases[0].manifestId),
+        isMinor: phrases.every((phrase) => phrase.isMinor),
+      };
+    },
+  );
 }

@@ -38,7 +38,10 @@ export function listTripEventAlerts({ audience, actor, now }, event, outcome) {
   return recipients.map((recipient) => ({
     ...(stop
       ? createStopEventMessage(facts)
-      : createManifestEventMessage(kind, { ...facts, riders: listRecipientRiders(manifest, recipient) })),
+      : createManifestEventMessage(kind, {
+          ...facts,
+          riders: listRecipientRiders(manifest, recipient),
+        })),
     kind,
     recipient,
     manifest,
@@ -49,7 +52,14 @@ export function listTripEventAlerts({ audience, actor, now }, event, outcome) {
 
 export function listRejectionAlerts({ audience, actor }, event, { manifest, riderName, reason }) {
   const { organization } = audience;
-  const message = createRejectionMessage({ manifest, organization, actor, event, riderName, reason });
+  const message = createRejectionMessage({
+    manifest,
+    organization,
+    actor,
+    event,
+    riderName,
+    reason,
+  });
   return listRecipients(audience, { includesDispatch: true }).map((recipient) => ({
     ...message,
     kind: 'event_rejected',

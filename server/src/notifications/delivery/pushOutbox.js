@@ -97,7 +97,12 @@ async function scheduleRetries(database, pushes, now) {
     await database
       .update(pushOutbox)
       .set({ availableAt: addMilliseconds(now, delayMs) })
-      .where(isAnyOf(pushOutbox.id, group.map((push) => push.id)));
+      .where(
+        isAnyOf(
+          pushOutbox.id,
+          group.map((push) => push.id),
+        ),
+      );
   }
 }
 
@@ -110,7 +115,12 @@ export async function storeAttempts(database, attempts, now) {
     else await finishFailedPushes(database, { pushIds, now });
 
     if (result === 'unregistered') {
-      await database.delete(pushTokens).where(isAnyOf(pushTokens.token, pushes.map((push) => push.token)));
+      await database.delete(pushTokens).where(
+        isAnyOf(
+          pushTokens.token,
+          pushes.map((push) => push.token),
+        ),
+      );
     }
   }
 }

@@ -15,10 +15,17 @@ export function createPushWorker({ database, pushGateway, clock, logger }) {
   async function attemptPush({ notification, token, platform, expiresAt }) {
     const ttlSeconds = Math.ceil(getSecondsBetween(clock.now(), expiresAt));
     if (ttlSeconds <= 0) return 'expired';
-    const { id, userId, title, body, kind, recipientType, orgId, manifestId, riderIds } = notification;
+    const { id, userId, title, body, kind, recipientType, orgId, manifestId, riderIds } =
+      notification;
     const data = { id, kind, recipientType, orgId, manifestId, riderIds };
     try {
-      return await pushGateway.send(userId, title, body, { token, platform, notificationId: id, ttlSeconds, data });
+      return await pushGateway.send(userId, title, body, {
+        token,
+        platform,
+        notificationId: id,
+        ttlSeconds,
+        data,
+      });
     } catch (error) {
       logger.warn({ error, notificationId: id }, 'Push gateway failed');
       return 'retryable';

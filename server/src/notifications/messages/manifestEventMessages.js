@@ -1,5 +1,11 @@
 import { formatManifestName, formatTime, isOpenStop } from '@ridebell/domain';
-import { appendNote, formatFirstNames, formatNames, formatTimeWithDate, joinSentences } from './phrases.js';
+import {
+  appendNote,
+  formatFirstNames,
+  formatNames,
+  formatTimeWithDate,
+  joinSentences,
+} from './phrases.js';
 
 // `riders` are the recipient's own riders on the manifest. It is empty for staff.
 
@@ -18,7 +24,9 @@ function listRiderStops(manifest, rider) {
 
 /** Names a manifest for one recipient: "Maya Chen's trip", or its own name for staff. */
 export function formatTripSubject({ manifest, riders, organization }) {
-  return riders.length > 0 ? `${formatNames(riders)}'s trip` : formatManifestName(manifest, organization);
+  return riders.length > 0
+    ? `${formatNames(riders)}'s trip`
+    : formatManifestName(manifest, organization);
 }
 
 function createStartMessage({ manifest, riders, organization }, time) {
@@ -41,7 +49,8 @@ function createCancellationMessage(facts, time) {
     .map((rider) => `${rider.name} is still on ${manifest.vehicle.label}.`);
   const sentence = `${formatTripSubject(facts)} at ${tripTime} was cancelled by ${organization.name} at ${time}.`;
   return {
-    title: riders.length > 0 ? `${formatFirstNames(riders)}'s trip was cancelled` : 'Trip cancelled',
+    title:
+      riders.length > 0 ? `${formatFirstNames(riders)}'s trip was cancelled` : 'Trip cancelled',
     body: appendNote(joinSentences([sentence, ...onboardSentences]), event.note),
   };
 }

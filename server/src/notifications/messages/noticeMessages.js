@@ -1,4 +1,10 @@
-import { formatDateRange, formatManifestName, formatTime, getFirstName, TRIP_EVENT_LABELS } from '@ridebell/domain';
+import {
+  formatDateRange,
+  formatManifestName,
+  formatTime,
+  getFirstName,
+  TRIP_EVENT_LABELS,
+} from '@ridebell/domain';
 import { formatTripSubject } from './manifestEventMessages.js';
 import { formatAuthor, formatNames } from './phrases.js';
 
@@ -8,7 +14,14 @@ export const TEST_MESSAGE = {
 };
 
 /** `riderName` is undefined for an event without a stop. */
-export function createRejectionMessage({ manifest, organization, actor, event, riderName, reason }) {
+export function createRejectionMessage({
+  manifest,
+  organization,
+  actor,
+  event,
+  riderName,
+  reason,
+}) {
   const action = `${TRIP_EVENT_LABELS[event.kind]}${riderName ? ` for ${riderName}` : ''}`;
   const time = formatTime(event.at, organization);
   return {

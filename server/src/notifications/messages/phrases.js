@@ -9,18 +9,26 @@ export function formatAuthor({ user, role }) {
 }
 
 export function formatNames(riders) {
-  return formatList(riders.map((rider) => rider.name), MAX_SENTENCE_COUNT);
+  return formatList(
+    riders.map((rider) => rider.name),
+    MAX_SENTENCE_COUNT,
+  );
 }
 
 export function formatFirstNames(riders) {
-  return formatList(riders.map((rider) => getFirstName(rider.name)), 2);
+  return formatList(
+    riders.map((rider) => getFirstName(rider.name)),
+    2,
+  );
 }
 
 /** Formats an instant as '07:50', or as '07:50 on Tue 12 Jan' when it is not on the date of `now`. */
 export function formatTimeWithDate(instant, organization, now) {
   const date = getLocalDate(instant, organization.timeZone);
   const time = formatTime(instant, organization);
-  return date === getLocalDate(now, organization.timeZone) ? time : `${time} on ${formatDate(date)}`;
+  return date === getLocalDate(now, organization.timeZone)
+    ? time
+    : `${time} on ${formatDate(date)}`;
 }
 
 export function appendNote(text, note) {

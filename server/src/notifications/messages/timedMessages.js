@@ -1,4 +1,11 @@
-import { addMinutes, formatDuration, formatManifestName, formatPlace, formatTime, STOP_TYPE_NOUNS } from '@ridebell/domain';
+import {
+  addMinutes,
+  formatDuration,
+  formatManifestName,
+  formatPlace,
+  formatTime,
+  STOP_TYPE_NOUNS,
+} from '@ridebell/domain';
 import { formatNames } from './phrases.js';
 
 // `riders` are the recipient's own riders at `stop`. It is empty for staff.

@@ -19,10 +19,12 @@ export function createTripChangeMessage(phrases, riders) {
     ...phrases.filter((phrase) => !phrase.isMinor),
     ...phrases.filter((phrase) => phrase.isMinor),
   ];
-  const sentences = [...groupBy(majorPhrasesFirst, (phrase) => phrase.text)].map(([text, group]) => {
-    const dates = listDistinct(group.map((phrase) => phrase.date)).sort();
-    return `${text} on ${formatDates(dates)}.`;
-  });
+  const sentences = [...groupBy(majorPhrasesFirst, (phrase) => phrase.text)].map(
+    ([text, group]) => {
+      const dates = listDistinct(group.map((phrase) => phrase.date)).sort();
+      return `${text} on ${formatDates(dates)}.`;
+    },
+  );
   const isPlural = listDistinct(phrases.map((phrase) => phrase.manifestId)).length > 1;
   const title = `${isPlural ? 'Trips' : 'Trip'} ${getOutcomeWord(phrases)}`;
   return {

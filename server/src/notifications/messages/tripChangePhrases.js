@@ -1,4 +1,16 @@
-import { formatCount, formatDate, formatManifestName, formatPlace, formatTime, getLocalDate, getMinutesBetween, groupBy, isSamePlace, matchStops, STOP_TYPE_NOUNS } from '@ridebell/domain';
+import {
+  formatCount,
+  formatDate,
+  formatManifestName,
+  formatPlace,
+  formatTime,
+  getLocalDate,
+  getMinutesBetween,
+  groupBy,
+  isSamePlace,
+  matchStops,
+  STOP_TYPE_NOUNS,
+} from '@ridebell/domain';
 
 // A phrase is `{ text, isMinor }`, where `text` is a sentence without its date and full stop.
 // An itinerary is `{ manifest, stops }`: one rider's or driver's part of a manifest.
@@ -26,20 +38,26 @@ export function getRiderItineraries(manifest) {
 
 function describeTimeChange(subject, previousInstant, instant, organization) {
   if (previousInstant === instant) return [];
-  const [previousDate, date] = [previousInstant, instant].map((value) => getLocalDate(value, organization.timeZone));
+  const [previousDate, date] = [previousInstant, instant].map((value) =>
+    getLocalDate(value, organization.timeZone),
+  );
   const previousTime = formatTime(previousInstant, organization);
-  const origin = previousDate === date ? previousTime : `${previousTime} on ${formatDate(previousDate)}`;
+  const origin =
+    previousDate === date ? previousTime : `${previousTime} on ${formatDate(previousDate)}`;
   return [
     {
       text: `${subject} moved from ${origin} to ${formatTime(instant, organization)}`,
-      isMinor: Math.abs(getMinutesBetween(previousInstant, instant)) < MIN_PUSHED_TIME_CHANGE_MINUTES,
+      isMinor:
+        Math.abs(getMinutesBetween(previousInstant, instant)) < MIN_PUSHED_TIME_CHANGE_MINUTES,
     },
   ];
 }
 
 function describePlaceChange(subject, previousPlace, place) {
   if (formatPlace(previousPlace) !== formatPlace(place) && !isSamePlace(previousPlace, place)) {
-    return [{ text: `${subject} moved from ${formatPlace(previousPlace)} to ${formatPlace(place)}` }];
+    return [
+      { text: `${subject} moved from ${formatPlace(previousPlace)} to ${formatPlace(place)}` },
+    ];
   }
   if (previousPlace.address !== place.address && previousPlace.address && place.address) {
     return [{ text: `${subject} moved from ${previousPlace.address} to ${place.address}` }];
@@ -50,23 +68,38 @@ function describePlaceChange(subject, previousPlace, place) {
 
 function describeVehicleChange(subject, previousManifest, manifest) {
   if (previousManifest.vehicleId === manifest.vehicleId) return [];
-  return [{ text: `${subject} uses ${manifest.vehicle.label} instead of ${previousManifest.vehicle.label}` }];
+  return [
+    {
+      text: `${subject} uses ${manifest.vehicle.label} instead of ${previousManifest.vehicle.label}`,
+    },
+  ];
 }
 
 function describeDriverChange(riderName, previousManifest, manifest) {
   if (previousManifest.driverId === manifest.driverId) return [];
-  return [{ text: `${riderName}'s driver is ${manifest.driver.name} instead of ${previousManifest.driver.name}` }];
+  return [
+    {
+      text: `${riderName}'s driver is ${manifest.driver.name} instead of ${previousManifest.driver.name}`,
+    },
+  ];
 }
 
 function describeStopChanges(riderName, previousStops, stops, organization) {
   const matches = matchStops(previousStops, stops);
   const formatSubject = (stop) => `${riderName}'s ${STOP_TYPE_NOUNS[stop.type]}`;
-  const formatStop = (stop) => `${formatSubject(stop)} at ${formatTime(stop.scheduledAt, organization)}`;
+  const formatStop = (stop) =>
+    `${formatSubject(stop)} at ${formatTime(stop.scheduledAt, organization)}`;
   const changePhrases = stops.flatMap((stop, index) => {
     const previousStop = matches[index];
-    if (!previousStop) return [{ text: `${formatStop(stop)} at ${formatPlace(stop.place)} was added` }];
+    if (!previousStop)
+      return [{ text: `${formatStop(stop)} at ${formatPlace(stop.place)} was added` }];
     return [
-      ...describeTimeChange(formatSubject(stop), previousStop.scheduledAt, stop.scheduledAt, organization),
+      ...describeTimeChange(
+        formatSubject(stop),
+        previousStop.scheduledAt,
+        stop.scheduledAt,
+        organization,
+      ),
       ...describePlaceChange(formatSubject(stop), previousStop.place, stop.place),
     ];
   });
@@ -112,7 +145,8 @@ export function describeAssignmentChange(driverId, { before, after }, organizati
   const manifest = isAssigned ? after : before;
   const manifestName = formatManifestName(manifest, organization);
   const trip = `${manifest.name ?? 'a trip'} at ${formatTime(manifest.firstStopAt, organization)}`;
-  if (!wasAssigned) return [{ text: `You drive ${trip} in ${after.vehicle.label}`, isBooking: true }];
+  if (!wasAssigned)
+    return [{ text: `You drive ${trip} in ${after.vehicle.label}`, isBooking: true }];
   if (!isAssigned) {
     const text = isPlannedManifest(after)
       ? `${after.driver.name} drives ${trip} instead of you`
@@ -121,7 +155,12 @@ export function describeAssignmentChange(driverId, { before, after }, organizati
   }
   return [
     ...describeVehicleChange(manifestName, before, after),
-    ...describeTimeChange(after.name ?? 'Your trip', before.firstStopAt, after.firstStopAt, organization),
+    ...describeTimeChange(
+      after.name ?? 'Your trip',
+      before.firstStopAt,
+      after.firstStopAt,
+      organization,
+    ),
     ...describeStopCountChange(manifestName, before, after, organization),
   ];
 }
