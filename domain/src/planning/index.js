@@ -1,1 +1,10 @@
-export {};
+export * from './addRiderStops.js';
+export * from './availability.js';
+export * from './copyStops.js';
+export * from './optimizeStopOrder.js';
+export * from './resourceConflicts.js';
+export { listMissingDefaultPlaces } from './riderStops.js';
+export * from './stopDates.js';
+export * from './suggestStopTimes.js';
+export { DEFAULT_DWELL_MINUTES, DEFAULT_PLANNING_SPEED_KMH } from './visits.js';
+export * from './weekdays.js';
