@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { isMapAvailable } from './mapProvider';
+
+// react-native-maps has no error event, so a map that has not loaded by then counts as failed.
+const LOAD_TIMEOUT_MS = 20_000;
+
+/** Tracks whether the map loads. Calls `onLoadFailure` once if it does not. */
+export function useMapLoad(onLoadFailure) {
+  const [status, setStatus] = useState(() => (isMapAvailable() ? 'loading' : 'failed'));
+  const reportFailure = useEffectEvent(() => onLoadFailure?.());
+
+  useEffect(() => {
+    if (status !== 'loading') return undefined;
+    const timer = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  useEffect(() => {
+    if (status === 'failed') reportFailure();
+  }, [status]);
+
+  return { hasFailed: status === 'failed', markLoaded: () => setStatus('loaded') };
+}

@@ -1,0 +1,3 @@
+export function convertPermission({ granted, canAskAgain }) {
+  return { isGranted: granted, canAskAgain };
+}
