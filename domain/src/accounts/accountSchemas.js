@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, emailSchema, phoneSchema } from '../common/index.js';
+import {
+  createRequiredTextSchema,
+  emailSchema,
+  normalizePastedText,
+  phoneSchema,
+} from '../common/index.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
@@ -20,7 +25,7 @@ const displayNameSchema = createRequiredTextSchema('Name');
 
 /** Removes the case, spaces and hyphens that people add when they type or paste a code. */
 export function normalizeCode(text) {
-  return text.replace(/[\s-]/g, '').toUpperCase();
+  return normalizePastedText(text).replace(/[\s-]/g, '').toUpperCase();
 }
 
 export function createCodeSchema(pattern, message) {

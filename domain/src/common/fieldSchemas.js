@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatCount } from './format.js';
 import { LIMITS } from './limits.js';
+import { normalizePastedText } from './text.js';
 import { getDaysBetween, toInstant } from './time.js';
 
 // Forms and the server share these schemas, so their messages are text that users see.
@@ -65,7 +66,8 @@ export const emailSchema = createRequiredTextSchema('Email', 254)
   .pipe(z.email('Enter an email such as name@example.com'));
 
 export const phoneSchema = createTextSchema('Phone', 40)
-  .regex(/^$|^\+?[\s()./-]*(\d[\s()./-]*){3,}$/, 'Enter a phone number such as 617 555 0142')
+  .overwrite((text) => normalizePastedText(text).trim())
+  .regex(/^$|^\(?\+?[\s()./-]*(\d[\s()./-]*){3,}$/, 'Enter a phone number such as 617 555 0142')
   .transform((text) => text || null)
   .nullish();
 

@@ -8,3 +8,10 @@ export function normalizeSearchText(text) {
     .trim()
     .toLowerCase();
 }
+
+/** Removes invisible formatting characters and replaces typographic dashes with hyphens. */
+export function normalizePastedText(text) {
+  return text
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+}

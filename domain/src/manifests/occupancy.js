@@ -42,13 +42,16 @@ export function calculateOccupancies(manifest) {
   return calculateRiderOccupancies(manifest.stops);
 }
 
-export function calculatePeakOccupancy(manifest) {
-  if (manifest.kind === 'group') return getGroupOccupancy(manifest);
-  const occupancies = calculateRiderOccupancies(manifest.stops);
+export function calculateMaxOccupancy(occupancies) {
   return {
     passengerCount: Math.max(0, ...occupancies.map((occupancy) => occupancy.passengerCount)),
     wheelchairCount: Math.max(0, ...occupancies.map((occupancy) => occupancy.wheelchairCount)),
   };
+}
+
+export function calculatePeakOccupancy(manifest) {
+  if (manifest.kind === 'group') return getGroupOccupancy(manifest);
+  return calculateMaxOccupancy(calculateRiderOccupancies(manifest.stops));
 }
 
 /** Lists the vehicle's exceeded limits, each with the first stop that exceeds it. */

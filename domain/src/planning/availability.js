@@ -5,7 +5,7 @@ import {
   formatTimeRange,
   sortStops,
 } from '../common/index.js';
-import { calculatePeakOccupancy } from '../manifests/index.js';
+import { calculateWeeklyPeakOccupancy } from './repeatingManifests.js';
 
 const NO_CONFLICTS = { busySpanCount: 0, firstConflict: null, trips: [] };
 const REASSIGNABLE_ERROR_CODES = ['capacity_exceeded', 'wheelchair_slots_exceeded', 'overlap'];
@@ -44,14 +44,13 @@ function findTooSmallReason({ capacity, wheelchairSlots }, { passengerCount, whe
  * Classifies the active `drivers` and `vehicles` for a manifest whose stops are in entry order.
  * `conflicts` is the result of `findResourceConflicts`. Returns `{ drivers, vehicles }`, each a list
  * of `{ resource, status, reason }` in input order, where `status` is 'available', 'busy' or
- * 'too_small' and `reason` is text for the user.
+ * 'too_small' and `reason` is text for the user. A repeating manifest has `weekdays`.
  */
 export function classifyResources(manifest, { drivers, vehicles, conflicts, organization }) {
-  const stops = sortStops(manifest.stops);
-  const peakOccupancy = calculatePeakOccupancy({ ...manifest, stops });
+  const peakOccupancy = calculateWeeklyPeakOccupancy(manifest);
   const context = {
     spanCount: conflicts.spanCount,
-    firstStopAt: stops[0]?.scheduledAt,
+    firstStopAt: sortStops(manifest.stops)[0]?.scheduledAt,
     organization,
   };
   const classifyDriver = (driver) => classifyByTime(driver, conflicts.drivers, context);

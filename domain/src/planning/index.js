@@ -2,6 +2,7 @@ export * from './addRiderStops.js';
 export * from './availability.js';
 export * from './copyStops.js';
 export * from './optimizeStopOrder.js';
+export { validateRepeatingManifest } from './repeatingManifests.js';
 export * from './resourceConflicts.js';
 export { listMissingDefaultPlaces } from './riderStops.js';
 export * from './stopDates.js';

@@ -19,9 +19,13 @@ function findCheapestInsertion(distances, path, firstNode, lastNode) {
 }
 
 function buildPathByFarthestInsertion(distances) {
-  const innerNodeCount = distances.length - 2;
-  const path = [innerNodeCount, innerNodeCount + 1];
-  let distancesToPath = new Array(innerNodeCount).fill(Infinity);
+  const startNode = distances.length - 2;
+  const endNode = distances.length - 1;
+  const path = [startNode, endNode];
+  // The sum, unlike the minimum, still ranks the nodes when one end is at distance 0 from all.
+  let distancesToPath = distances
+    .slice(0, -2)
+    .map((row) => row[startNode] + row[endNode] || Infinity);
   while (path.length < distances.length) {
     const node = distancesToPath.indexOf(Math.max(...distancesToPath));
     path.splice(findCheapestInsertion(distances, path, node, node).index, 0, node);

@@ -20,10 +20,16 @@ export function calculateAverageSpeed(speeds) {
   return Math.max(MIN_SPEED_METERS_PER_SECOND, totalSpeed / Math.max(1, speeds.length));
 }
 
+// A no-show before the scheduled time can be recorded from anywhere, so it is not a visit.
+function getVisitTime({ arrivedAt, noShowAt, scheduledAt }) {
+  if (arrivedAt) return arrivedAt;
+  return noShowAt && noShowAt >= scheduledAt ? noShowAt : null;
+}
+
 function findLastVisitedStop(stops) {
   let lastVisit = null;
   for (const stop of stops) {
-    const at = stop.arrivedAt ?? stop.noShowAt;
+    const at = getVisitTime(stop);
     if (at && (!lastVisit || at >= lastVisit.at)) lastVisit = { stop, at };
   }
   return lastVisit?.stop;
