@@ -15,6 +15,7 @@ import {
   formatPlace,
   formatRelativeDate,
   formatTimeRange,
+  getFirstName,
 } from './format.js';
 
 describe('formats', () => {
@@ -53,6 +54,7 @@ describe('formats', () => {
     [formatManifestName, [{ name: 'Route 4' }, ORGANIZATION], 'Route 4'],
     [formatManifestName, [{ firstStopAt: createInstant('07:50') }, ORGANIZATION], '07:50 trip'],
     [formatManifestName, [{}, ORGANIZATION], 'Untitled trip'],
+    [getFirstName, ['Maya Chen'], 'Maya'],
   ];
   for (const [formatValue, args, expectedText] of cases) {
     it(`${formatValue.name} returns "${expectedText}"`, () => {
