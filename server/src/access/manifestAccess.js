@@ -40,10 +40,13 @@ export function findViewer({ manifest, audience }, userId) {
 
 /**
  * For a user who lost a manifest as its driver, returns `{ replacedAt }`; otherwise undefined.
- * `replacedAt` is null when the manifest was removed or made a draft and kept its driver.
+ * `replacedAt` is null for the driver of a removed manifest, whom nobody replaced.
  */
 export function findFormerDriver({ manifest, audience }, userId) {
   const driverIds = (audience.membersByUserId.get(userId) ?? []).map((member) => member.driverId);
+  if (manifest.deletedAt && manifest.isPublished && driverIds.includes(manifest.driverId)) {
+    return { replacedAt: null };
+  }
   return manifest.formerDrivers.findLast(({ driverId }) => driverIds.includes(driverId));
 }
 

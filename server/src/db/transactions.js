@@ -27,15 +27,17 @@ export async function runInTransaction(context, operation) {
   }
 }
 
+export async function lockOrganization(database, orgId) {
+  await database.execute(sql`select pg_advisory_xact_lock(hashtextextended(${orgId}, 0))`);
+}
+
 /**
  * Like `runInTransaction`, for an operation that checks a rule across an organization's rows, such
  * as overlap. These run one at a time per organization.
  */
 export function runWithOrganizationLock(context, orgId, operation) {
   return runInTransaction(context, async (transaction) => {
-    await transaction.database.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${orgId}, 0))`,
-    );
+    await lockOrganization(transaction.database, orgId);
     return operation(transaction);
   });
 }

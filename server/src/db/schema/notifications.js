@@ -1,4 +1,4 @@
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { bigint, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions, users } from './accounts.js';
 import { createIdColumn, createReferenceColumn, instant } from './columns.js';
@@ -30,6 +30,7 @@ export const notifications = pgTable(
   (table) => [
     index().on(table.userId, table.sequence),
     index().on(table.manifestId, table.sequence),
+    index().on(table.namedUserId).where(isNotNull(table.namedUserId)),
     index('notifications_unread_index').on(table.userId).where(isNull(table.readAt)),
   ],
 );
