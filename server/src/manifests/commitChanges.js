@@ -1,0 +1,54 @@
+import { isDeepStrictEqual } from 'node:util';
+import { loadManifestAudience } from '../access/audience.js';
+import { listTripChangeAlerts } from '../notifications/alerts/tripChangeAlerts.js';
+import { storeAlerts } from '../notifications/storeAlerts.js';
+import { createRevision, storeManifests } from './storeManifests.js';
+
+/**
+ * Stores changes with the alerts from `listAlerts(audience, changes)`, and publishes them when the
+ * transaction commits. Returns the stored manifests.
+ */
+export async function commitChanges(transaction, changes, listAlerts) {
+  if (changes.length === 0) return [];
+  const { database, realtime } = transaction;
+  const revisedChanges = changes.map((change) => ({
+    ...change,
+    after: createRevision(change.after),
+  }));
+  await storeManifests(transaction, revisedChanges);
+
+  const versions = revisedChanges.flatMap(({ before, after }) =>
+    before ? [before, after] : [after],
+  );
+  const audience = await loadManifestAudience(database, versions);
+  await storeAlerts(transaction, listAlerts(audience, revisedChanges));
+
+  const storedManifests = revisedChanges.map((change) => change.after);
+  transaction.afterCommit(() => {
+    realtime.publishPlanChange(storedManifests.map((manifest) => manifest.id));
+    realtime.requestRefresh([...audience.membersByUserId.keys()], 'trips');
+  });
+  return storedManifests;
+}
+
+function createNextVersion({ before, after }, now) {
+  const isDriverReplaced =
+    before?.isPublished && (before.driverId !== after.driverId || !after.isPublished);
+  const formerDrivers = isDriverReplaced
+    ? [...after.formerDrivers, { driverId: before.driverId, replacedAt: now }]
+    : after.formerDrivers;
+  return { ...after, formerDrivers, version: after.version + 1 };
+}
+
+export function isEffectiveChange({ before, after }) {
+  return !isDeepStrictEqual(before, after);
+}
+
+/** Commits edits of the plan as new versions, with a `trip_changed` alert per affected user. */
+export function commitPlanChanges(transaction, changes) {
+  const versionedChanges = changes.map((change) => ({
+    ...change,
+    after: createNextVersion(change, transaction.now),
+  }));
+  return commitChanges(transaction, versionedChanges, listTripChangeAlerts);
+}

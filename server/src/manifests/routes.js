@@ -1,0 +1,183 @@
+import {
+  assignmentSchema,
+  bulkShiftSchema,
+  dateSchema,
+  DISPATCH_ROLES,
+  getDaysBetween,
+  idSchema,
+  listQuerySchema,
+  MANIFEST_STATUSES,
+  manifestInputSchema,
+  manifestUpdateSchema,
+  substitutionSchema,
+} from '@ridebell/domain';
+import { z } from 'zod';
+import {
+  authorizeManifestDispatch,
+  loadSnapshot,
+  requireViewer,
+} from '../access/manifestAccess.js';
+import {
+  serializeManifest,
+  serializeManifestSummary,
+  serializeStaffManifest,
+} from '../access/manifestViews.js';
+import { requireRole } from '../access/middleware.js';
+import { createSinglePage } from '../http/pagination.js';
+import { parseInput } from '../http/parseInput.js';
+import { createRouter } from '../http/router.js';
+import { deleteDraft } from './deleteDraft.js';
+import { listAttentionItems } from './listAttentionItems.js';
+import { listDriverManifests, listOrganizationManifests } from './listManifests.js';
+import { reassignManifest, substituteResource } from './reassignManifests.js';
+import { loadManifestWarnings } from './riderBookings.js';
+import { createManifest, updateManifest } from './saveManifest.js';
+import { shiftManifests } from './shiftManifests.js';
+
+const MAX_DRIVER_RANGE_DAYS = 31;
+
+const dateRangeQuerySchema = listQuerySchema.extend({
+  date: dateSchema.optional(),
+  endDate: dateSchema.optional(),
+});
+
+const organizationQuerySchema = dateRangeQuerySchema.extend({
+  driverId: idSchema.optional(),
+  status: z.enum(MANIFEST_STATUSES).optional(),
+});
+
+const driverQuerySchema = dateRangeQuerySchema
+  .extend({ include: z.literal('stops').optional() })
+  .refine(
+    ({ date, endDate }) => !endDate || getDaysBetween(date, endDate) <= MAX_DRIVER_RANGE_DAYS,
+    {
+      path: ['endDate'],
+      error: `endDate needs a date at most ${MAX_DRIVER_RANGE_DAYS} days before it`,
+    },
+  );
+
+export function createManifestRouter(context) {
+  const router = createRouter();
+  const requireDispatch = requireRole(context, DISPATCH_ROLES);
+
+  async function requireManifestDispatch(request, _response, next) {
+    request.actor = await authorizeManifestDispatch(
+      context.database,
+      request.user,
+      request.params.id,
+    );
+    next();
+  }
+
+  async function serializeWithWarnings(manifest, { organization }) {
+    return {
+      ...serializeStaffManifest(manifest),
+      warnings: await loadManifestWarnings(context, organization, manifest),
+    };
+  }
+
+  router.get('/me/manifests', async (request, response) => {
+    response.json(
+      await listDriverManifests(
+        context,
+        request.user.id,
+        parseInput(driverQuerySchema, request.query),
+      ),
+    );
+  });
+
+  router.get('/manifests/:id', async (request, response) => {
+    const snapshot = await loadSnapshot(context.database, request.params.id);
+    const viewer = requireViewer(snapshot, request.user.id);
+    const { manifest, audience } = snapshot;
+    response.json(
+      viewer.isDispatch
+        ? await serializeWithWarnings(manifest, audience)
+        : serializeManifest(manifest, viewer),
+    );
+  });
+
+  router.put(
+    '/manifests/:id',
+    requireManifestDispatch,
+    async ({ actor, params, body }, response) => {
+      const manifest = await updateManifest(
+        context,
+        actor,
+        params.id,
+        parseInput(manifestUpdateSchema, body),
+      );
+      response.json(await serializeWithWarnings(manifest, actor));
+    },
+  );
+
+  router.delete('/manifests/:id', requireManifestDispatch, async ({ actor, params }, response) => {
+    await deleteDraft(context, actor, params.id);
+    response.status(204).end();
+  });
+
+  router.put(
+    '/manifests/:id/assignment',
+    requireManifestDispatch,
+    async ({ actor, params, body }, response) => {
+      const manifest = await reassignManifest(
+        context,
+        actor,
+        params.id,
+        parseInput(assignmentSchema, body),
+      );
+      response.json(await serializeWithWarnings(manifest, actor));
+    },
+  );
+
+  router.get(
+    '/organizations/:orgId/manifests',
+    requireDispatch,
+    async ({ actor, query }, response) => {
+      response.json(
+        await listOrganizationManifests(
+          context,
+          actor.organization,
+          parseInput(organizationQuerySchema, query),
+        ),
+      );
+    },
+  );
+
+  router.post(
+    '/organizations/:orgId/manifests',
+    requireDispatch,
+    async ({ actor, body }, response) => {
+      const manifest = await createManifest(context, actor, parseInput(manifestInputSchema, body));
+      response.status(201).json(await serializeWithWarnings(manifest, actor));
+    },
+  );
+
+  router.post(
+    '/organizations/:orgId/manifests/shift',
+    requireDispatch,
+    async ({ actor, body }, response) => {
+      const manifests = await shiftManifests(context, actor, parseInput(bulkShiftSchema, body));
+      response.json(createSinglePage(manifests.map(serializeManifestSummary)));
+    },
+  );
+
+  router.post(
+    '/organizations/:orgId/manifests/substitute',
+    requireDispatch,
+    async ({ actor, body }, response) => {
+      const manifests = await substituteResource(
+        context,
+        actor,
+        parseInput(substitutionSchema, body),
+      );
+      response.json(createSinglePage(manifests.map(serializeManifestSummary)));
+    },
+  );
+
+  router.get('/organizations/:orgId/attention', requireDispatch, async ({ actor }, response) => {
+    response.json(await listAttentionItems(context, actor.organization));
+  });
+
+  return router;
+}

@@ -1,0 +1,35 @@
+import { shiftStops } from '@ridebell/domain';
+import { runWithOrganizationLock } from '../db/transactions.js';
+import { assertCurrentVersion } from '../http/errors.js';
+import { applyAbsencesToEdits } from './absenceCancellations.js';
+import { assertValidManifests } from './checkManifests.js';
+import { assertUnstarted, lockSelectedManifests } from './editableManifests.js';
+import { replaceStops } from './manifestPlan.js';
+import { commitSingleDateEdits } from './scheduleExceptions.js';
+
+/** Moves every stop of the selected manifests by `minutes`, on all of them or on none. */
+export function shiftManifests(context, actor, { manifestIds, minutes, versions }) {
+  const { organization } = actor;
+  return runWithOrganizationLock(context, organization.id, async (transaction) => {
+    const { database, now } = transaction;
+    const selectedManifests = await lockSelectedManifests(database, organization, manifestIds);
+    const edits = selectedManifests.map((before) => {
+      assertUnstarted(before, organization);
+      assertCurrentVersion(before, versions[before.id], 'manifest');
+      return {
+        before,
+        after: replaceStops(before, shiftStops(before.stops, minutes), {
+          timeZone: organization.timeZone,
+          now,
+        }),
+      };
+    });
+    const changes = await applyAbsencesToEdits(transaction, actor, edits);
+    await assertValidManifests(
+      database,
+      organization,
+      changes.map((change) => change.after),
+    );
+    return commitSingleDateEdits(transaction, changes);
+  });
+}

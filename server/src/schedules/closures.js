@@ -1,0 +1,141 @@
+import {
+  deriveManifestState,
+  formatCount,
+  formatDate,
+  getLocalDate,
+  listScheduleDates,
+} from '@ridebell/domain';
+import { and, eq, gte, isNull, lte, notExists } from 'drizzle-orm';
+import { serializeManifestSummary } from '../access/manifestViews.js';
+import { lockAndLoadManifests, selectManifestSummaries } from '../db/manifestQueries.js';
+import { closures, manifests, schedules } from '../db/schema/index.js';
+import { runWithOrganizationLock } from '../db/transactions.js';
+import { createFieldError, HttpError, requireResource } from '../http/errors.js';
+import { createSinglePage } from '../http/pagination.js';
+import { commitPlanChanges } from '../manifests/commitChanges.js';
+import { IS_UNSTARTED } from '../manifests/manifestConditions.js';
+import { attachRiders } from '../manifests/planRecords.js';
+import { cancelManifests } from '../tripEvents/cancelManifests.js';
+import { createScheduleDateChange, draftConflictingChanges } from './scheduleManifest.js';
+import { selectSchedules } from './scheduleQueries.js';
+
+/** Lists the closures from today onward. */
+export async function listClosures({ database, clock }, organization) {
+  const today = getLocalDate(clock.now(), organization.timeZone);
+  return createSinglePage(
+    await database
+      .select()
+      .from(closures)
+      .where(and(eq(closures.orgId, organization.id), gte(closures.date, today)))
+      .orderBy(closures.date),
+  );
+}
+
+async function assertNoManifestsAffected(database, condition, date) {
+  const summaries = await selectManifestSummaries(database)
+    .where(condition)
+    .orderBy(manifests.firstStopAt);
+  if (summaries.length === 0) return;
+  const message = `Closing on ${formatDate(date)} cancels ${formatCount(summaries.length, 'trip')}.`;
+  throw new HttpError(409, 'confirmation_required', message, {
+    manifests: summaries.map(serializeManifestSummary),
+  });
+}
+
+/** Adds a closure date and cancels its unstarted manifests, which needs `isConfirmed`. */
+export function createClosure(context, actor, { id, date, note }, { isConfirmed }) {
+  const orgId = actor.organization.id;
+  return runWithOrganizationLock(context, orgId, async (transaction) => {
+    const { database } = transaction;
+    const [existingClosure] = await database
+      .select()
+      .from(closures)
+      .where(and(eq(closures.orgId, orgId), eq(closures.date, date)));
+    if (existingClosure) {
+      if (existingClosure.id === id) return existingClosure;
+      throw createFieldError(
+        409,
+        'already_closed',
+        'date',
+        `${formatDate(date)} is already a closure date.`,
+      );
+    }
+    const isAffected = and(eq(manifests.orgId, orgId), eq(manifests.date, date), IS_UNSTARTED);
+    if (!isConfirmed) await assertNoManifestsAffected(database, isAffected, date);
+    const [closure] = await database.insert(closures).values({ id, orgId, date, note }).returning();
+    await cancelManifests(transaction, actor, await lockAndLoadManifests(database, isAffected), {
+      note,
+      closureId: closure.id,
+    });
+    return closure;
+  });
+}
+
+function restoreManifest(manifest, now) {
+  const restoredFields = {
+    status: manifest.isPublished ? 'scheduled' : 'draft',
+    endedAt: null,
+    cancellationNote: null,
+    groupStatus: null,
+    groupNote: null,
+    closureId: null,
+  };
+  return deriveManifestState({ ...manifest, ...restoredFields }, now);
+}
+
+/** Lists the changes that create the manifests which schedules skipped because of the closure. */
+async function listSkippedDateChanges({ database, now }, organization, date) {
+  const manifestOnDate = database
+    .select({ id: manifests.id })
+    .from(manifests)
+    .where(
+      and(
+        eq(manifests.scheduleId, schedules.id),
+        eq(manifests.scheduleDate, date),
+        isNull(manifests.deletedAt),
+      ),
+    );
+  const rows = await selectSchedules(database).where(
+    and(
+      eq(schedules.orgId, organization.id),
+      isNull(schedules.deletedAt),
+      lte(schedules.startDate, date),
+      gte(schedules.endDate, date),
+      notExists(manifestOnDate),
+    ),
+  );
+  const changes = [];
+  for (const row of rows.filter((schedule) => listScheduleDates(schedule).includes(date))) {
+    const schedule = await attachRiders(database, organization.id, row);
+    changes.push(
+      createScheduleDateChange(schedule, date, null, { timeZone: organization.timeZone, now }),
+    );
+  }
+  return changes;
+}
+
+/** Removes a closure and returns the restored manifests, which are drafts where they now conflict. */
+export function deleteClosure(context, actor, closureId) {
+  const { organization } = actor;
+  return runWithOrganizationLock(context, organization.id, async (transaction) => {
+    const { database, now } = transaction;
+    const [closure] = await database
+      .delete(closures)
+      .where(and(eq(closures.id, closureId), eq(closures.orgId, organization.id)))
+      .returning();
+    const { date } = requireResource(closure, 'closure date');
+    const cancelledManifests = await lockAndLoadManifests(
+      database,
+      and(
+        eq(manifests.orgId, organization.id),
+        eq(manifests.date, date),
+        eq(manifests.closureId, closureId),
+      ),
+    );
+    const edits = [
+      ...cancelledManifests.map((before) => ({ before, after: restoreManifest(before, now) })),
+      ...(await listSkippedDateChanges(transaction, organization, date)),
+    ];
+    return commitPlanChanges(transaction, await draftConflictingChanges(transaction, actor, edits));
+  });
+}
