@@ -1,0 +1,28 @@
+import { addDays, getLocalDate } from '@ridebell/domain';
+import { sql } from 'drizzle-orm';
+import { containsText } from '../db/queryHelpers.js';
+import { createSinglePage } from '../http/pagination.js';
+
+const GROUP_STOP_LOOKBACK_DAYS = 366;
+
+/** Lists the pinned places of the organization's riders and group trips, most used first. */
+export async function listPlaces({ database, clock }, organization, { search, limit }) {
+  const firstDate = addDays(
+    getLocalDate(clock.now(), organization.timeZone),
+    -GROUP_STOP_LOOKBACK_DAYS,
+  );
+  const searchedText = sql`lower(concat_ws(' ', place ->> 'label', place ->> 'address'))`;
+  const { rows } = await database.execute(sql`
+    select place from (
+      select unnest(array[default_pickup, default_dropoff]) as place from riders
+        where org_id = ${organization.id} and deleted_at is null
+      union all
+      select stops.place from stops join manifests on manifests.id = stops.manifest_id
+        where org_id = ${organization.id} and kind = 'group' and date >= ${firstDate}
+    ) as used_places
+    where place ->> 'lat' is not null and ${containsText(searchedText, search.toLowerCase())}
+    group by place
+    order by count(*) desc, place ->> 'address'
+    limit ${limit}`);
+  return createSinglePage(rows.map((row) => row.place));
+}
