@@ -1,0 +1,152 @@
+import {
+  addDays,
+  findNewCapacityError,
+  formatDate,
+  getLocalDate,
+  LINKED_ROLES,
+  listDistinct,
+  resolveLocalTime,
+} from '@ridebell/domain';
+import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import { loadAudience } from '../access/audience.js';
+import { authorizeRider } from '../access/riderAccess.js';
+import { lockAndLoadManifests } from '../db/manifestQueries.js';
+import { absences, manifests } from '../db/schema/index.js';
+import { runWithOrganizationLock } from '../db/transactions.js';
+import {
+  createFieldError,
+  createIdConflictError,
+  HttpError,
+  requireResource,
+} from '../http/errors.js';
+import { createSinglePage } from '../http/pagination.js';
+import { isDuringAbsence, syncAbsences } from '../manifests/absenceCancellations.js';
+import { commitChanges, isEffectiveChange } from '../manifests/commitChanges.js';
+import { CAN_STILL_RUN } from '../manifests/manifestConditions.js';
+import {
+  createAbsenceMessage,
+  createAbsenceUndoMessage,
+} from '../notifications/messages/noticeMessages.js';
+import { listRecipients } from '../notifications/recipients.js';
+import { storeAlerts } from '../notifications/storeAlerts.js';
+
+function serializeAbsence({ byUserId, ...absence }) {
+  return absence;
+}
+
+async function findAbsence(database, absenceId) {
+  const [absence] = await database.select().from(absences).where(eq(absences.id, absenceId));
+  return absence;
+}
+
+function hasStopDuringAbsence({ riderId, startDate, endDate }, timeZone) {
+  return sql`${manifests.id} in (
+    select manifest_id from stops
+    where rider_id = ${riderId} and deleted_at is null
+      and scheduled_at >= ${resolveLocalTime(startDate, '00:00', timeZone)}
+      and scheduled_at < ${resolveLocalTime(addDays(endDate, 1), '00:00', timeZone)}
+  )`;
+}
+
+async function listAbsenceChanges(transaction, actor, absence, { condition, canCancel }) {
+  const affectedManifests = await lockAndLoadManifests(
+    transaction.database,
+    and(hasStopDuringAbsence(absence, actor.organization.timeZone), CAN_STILL_RUN, condition),
+  );
+  const edits = affectedManifests.map((manifest) => ({ before: manifest, after: manifest }));
+  return (await syncAbsences(transaction, actor, edits, canCancel)).filter(isEffectiveChange);
+}
+
+/** Stores the changes, with one alert for each linked user, dispatcher and affected driver. */
+async function commitAbsenceChanges(transaction, { rider, organization }, changes, alert) {
+  const storedManifests = await commitChanges(transaction, changes, () => []);
+  const driverIds = listDistinct(
+    storedManifests.filter((manifest) => manifest.isPublished).map((manifest) => manifest.driverId),
+  );
+  const subjects = { riderIds: [rider.id], driverIds };
+  const audience = await loadAudience(transaction.database, organization.id, subjects);
+  const recipients = listRecipients(audience, { ...subjects, includesDispatch: true });
+  await storeAlerts(
+    transaction,
+    recipients.map((recipient) => ({ ...alert, recipient, orgId: organization.id })),
+  );
+}
+
+/** Lists the absences that have not ended. */
+export async function listAbsences({ database, clock }, { rider, organization }) {
+  const today = getLocalDate(clock.now(), organization.timeZone);
+  const rows = await database
+    .select()
+    .from(absences)
+    .where(and(eq(absences.riderId, rider.id), gte(absences.endDate, today)))
+    .orderBy(absences.startDate);
+  return createSinglePage(rows.map(serializeAbsence));
+}
+
+export function createAbsence(context, actor, input) {
+  const { rider, organization, user, role } = actor;
+  return runWithOrganizationLock(context, organization.id, async (transaction) => {
+    const { database, now } = transaction;
+    const existingAbsence = input.id && (await findAbsence(database, input.id));
+    if (existingAbsence) {
+      if (existingAbsence.riderId !== rider.id) throw createIdConflictError();
+      return serializeAbsence(existingAbsence);
+    }
+    if (input.endDate < getLocalDate(now, organization.timeZone)) {
+      throw createFieldError(422, 'dates_in_past', 'endDate', 'These dates have already passed.');
+    }
+    const [absence] = await database
+      .insert(absences)
+      .values({ ...input, riderId: rider.id, byUserId: user.id, byRole: role })
+      .returning();
+    const canCancel = (pickup) =>
+      pickup.riderId === rider.id && isDuringAbsence(pickup, absence, organization.timeZone);
+    const changes = await listAbsenceChanges(transaction, actor, absence, { canCancel });
+    await commitAbsenceChanges(transaction, actor, changes, {
+      kind: 'cancel_stop',
+      ...createAbsenceMessage(actor, absence),
+    });
+    return serializeAbsence(absence);
+  });
+}
+
+function assertSeatsAreFree(changes, rider) {
+  for (const { before, after } of changes) {
+    const error = after.isPublished && findNewCapacityError(before, after);
+    if (!error) continue;
+    throw new HttpError(
+      422,
+      error.code,
+      `${rider.name}'s seat on ${formatDate(after.date)} has been taken. ${error.message}.`,
+    );
+  }
+}
+
+/** Removes an absence, and restores the rides that it cancelled on unstarted manifests. */
+export async function deleteAbsence(context, user, absenceId) {
+  const absence = requireResource(await findAbsence(context.database, absenceId), 'absence');
+  const actor = await authorizeRider(context.database, user, absence.riderId);
+  if (LINKED_ROLES.includes(actor.role) && !LINKED_ROLES.includes(absence.byRole)) {
+    throw new HttpError(
+      403,
+      'forbidden',
+      'Your provider cancelled these rides. Ask them to restore them.',
+    );
+  }
+  await runWithOrganizationLock(context, actor.organization.id, async (transaction) => {
+    const [deletedAbsence] = await transaction.database
+      .delete(absences)
+      .where(eq(absences.id, absenceId))
+      .returning();
+    requireResource(deletedAbsence, 'absence');
+    const changes = await listAbsenceChanges(transaction, actor, absence, {
+      condition: isNull(manifests.startedAt),
+      canCancel: () => false,
+    });
+    assertSeatsAreFree(changes, actor.rider);
+    await commitAbsenceChanges(transaction, actor, changes, {
+      kind: 'undo_event',
+      ...createAbsenceUndoMessage(actor, absence),
+    });
+  });
+}

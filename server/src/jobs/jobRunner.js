@@ -1,0 +1,48 @@
+import { MINUTE_MS, SECOND_MS } from '@ridebell/domain';
+import { deleteExpiredRows } from './deleteExpiredRows.js';
+import { sendOverdueAlerts } from './sendOverdueAlerts.js';
+
+async function evictUnusedCacheEntries({ realtime, positionStore }) {
+  realtime.snapshotCache.evictUnusedEntries();
+  positionStore.evictUnusedTracks();
+}
+
+// Each job is safe to run in several processes at once.
+const JOBS = [
+  { runJob: sendOverdueAlerts, intervalMs: 15 * SECOND_MS },
+  { runJob: evictUnusedCacheEntries, intervalMs: 2 * MINUTE_MS },
+  { runJob: deleteExpiredRows, intervalMs: 10 * MINUTE_MS },
+];
+
+export function createJobRunner(context) {
+  const activeRuns = new Map();
+  let timers = [];
+
+  /** Starts a job unless it is still running, and returns its run. */
+  function startJob({ runJob }) {
+    if (!activeRuns.has(runJob)) {
+      const run = runJob(context)
+        .catch((error) => context.logger.error({ error, job: runJob.name }, 'Job failed'))
+        .finally(() => activeRuns.delete(runJob));
+      activeRuns.set(runJob, run);
+    }
+    return activeRuns.get(runJob);
+  }
+
+  return {
+    /** Runs every job once, after the runs that are in progress. */
+    async runJobs() {
+      await Promise.all(activeRuns.values());
+      await Promise.all(JOBS.map(startJob));
+    },
+
+    start() {
+      timers = JOBS.map((job) => setInterval(() => startJob(job), job.intervalMs));
+    },
+
+    async stop() {
+      timers.forEach(clearInterval);
+      await Promise.all(activeRuns.values());
+    },
+  };
+}
