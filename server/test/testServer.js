@@ -12,7 +12,7 @@ export function getInstant(localTime, date = TODAY) {
 }
 
 /** Runs a server with its own database and a fake clock for the tests of one file. */
-export function useTestServer(overrides) {
+export function setUpTestServer(overrides) {
   const clock = createFakeClock(getInstant('07:30'));
   const server = {};
   let temporaryDatabase;

@@ -7,9 +7,9 @@ import {
   registerPushToken,
   sendEvent,
 } from '@ridebell/dev/fixtures/index.js';
-import { listPushes, useTestServer } from '../../test/testServer.js';
+import { listPushes, setUpTestServer } from '../../test/testServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 test('a check-in sets the pickup to onboard', async () => {
   const { driver, admin, manifest, pickup } = await createTripScenario(server, { isStarted: true });
