@@ -1,5 +1,6 @@
 import {
   assignmentSchema,
+  availabilityQuerySchema,
   bulkShiftSchema,
   dateSchema,
   DISPATCH_ROLES,
@@ -27,6 +28,7 @@ import { createSinglePage } from '../http/pagination.js';
 import { parseInput } from '../http/parseInput.js';
 import { createRouter } from '../http/router.js';
 import { deleteDraft } from './deleteDraft.js';
+import { getAvailability } from './getAvailability.js';
 import { listAttentionItems } from './listAttentionItems.js';
 import { listDriverManifests, listOrganizationManifests } from './listManifests.js';
 import { reassignManifest, substituteResource } from './reassignManifests.js';
@@ -174,6 +176,11 @@ export function createManifestRouter(context) {
       response.json(createSinglePage(manifests.map(serializeManifestSummary)));
     },
   );
+
+  router.post('/organizations/:orgId/availability', requireDispatch, async (request, response) => {
+    const query = parseInput(availabilityQuerySchema, request.body);
+    response.json(await getAvailability(context, request.actor.organization, query));
+  });
 
   router.get('/organizations/:orgId/attention', requireDispatch, async ({ actor }, response) => {
     response.json(await listAttentionItems(context, actor.organization));
