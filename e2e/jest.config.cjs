@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 function createProject(platform) {
+  // `watchPlugins` is not a valid option of a project.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
   const configFile = path.join(REPOSITORY_ROOT, 'mobile/babel.config.js');

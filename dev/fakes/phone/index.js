@@ -1,3 +1,4 @@
+import { createId } from './createId.js';
 import { createFakeDevice } from './device.js';
 import { createFakeFiles } from './files.js';
 import { createFakeAppState, createFakeNetwork } from './lifecycle.js';
@@ -16,7 +17,7 @@ export { createFakeKeyValueStorage, createFakeSecureStorage };
 export function createFakeAdapters(overrides = {}) {
   return {
     appState: createFakeAppState(),
-    createId: () => crypto.randomUUID(),
+    createId,
     device: createFakeDevice(),
     files: createFakeFiles(),
     keyValueStorage: createFakeKeyValueStorage(),

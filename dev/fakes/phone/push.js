@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { createId } from './createId.js';
 import { createBufferedEmitter, createEmitter } from './emitter.js';
 import { createFakePermission } from './permission.js';
 
@@ -6,7 +7,7 @@ export function createFakePush() {
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
   const tokenEmitter = createEmitter();
   const tapEmitter = createBufferedEmitter();
-  let deviceToken = { token: crypto.randomUUID(), platform };
+  let deviceToken = { token: createId(), platform };
   let isAvailable = true;
   let dismissCount = 0;
 
@@ -25,7 +26,7 @@ export function createFakePush() {
       isAvailable = value;
     },
     /** Replaces the token, and returns the new `{ token, platform }`. */
-    rotateToken(token = crypto.randomUUID()) {
+    rotateToken(token = createId()) {
       deviceToken = { token, platform };
       tokenEmitter.emit(deviceToken);
       return deviceToken;

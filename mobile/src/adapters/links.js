@@ -14,8 +14,7 @@ function createNavigationUrl(place) {
 }
 
 function createPhoneUrl(number) {
-  // A comma makes the dialer pause before it sends the extension.
-  return `tel:${number.replace(/ext|x|#/i, ',').replace(/[^\d+,]/g, '')}`;
+  return `tel:${number.replace(/[^\d+]/g, '')}`;
 }
 
 function parseAppUrl(url) {

@@ -105,7 +105,10 @@ export function createLocation() {
       return { lat, lng };
     },
 
-    /** Call in the foreground, and again on each return to it. A second call adds no watcher. */
+    /**
+     * Call in the foreground, and again on each return to it; a second call adds no watcher.
+     * Rejects without the permission, on Android in the background, and on iOS with services off.
+     */
     startUpdates(onPositions) {
       return enqueueOperation(() => updates.start(onPositions));
     },

@@ -9,6 +9,10 @@ import { useMapLoad } from './useMapLoad';
 
 const FIT_DURATION_MS = 400;
 
+// Android runs a view command before the prop updates of the same frame, and a change of
+// `mapPadding` cancels a camera animation. The delay lets the padding apply first.
+const FIT_DELAY_MS = 100;
+
 /**
  * A dark map. The camera fits `fitPoints` when the map is ready and whenever `fitKey` changes.
  * `edgePadding` is the part that other views cover: the fitted points, the provider's logo and the
@@ -41,7 +45,9 @@ export default function MapView({
   });
 
   useEffect(() => {
-    if (isReady) fitCamera();
+    if (!isReady) return undefined;
+    const timer = setTimeout(() => fitCamera(), FIT_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isReady, fitKey]);
 
   function handleLayout({ nativeEvent: { layout } }) {

@@ -1,3 +1,5 @@
+import { hasCoordinates } from '@ridebell/domain';
+
 const WIDE_REGION = { latitude: 30, longitude: -40, latitudeDelta: 90, longitudeDelta: 150 };
 
 // About 550 m of latitude.
@@ -20,10 +22,11 @@ function calculateRange(values) {
 }
 
 /**
- * Returns the region that shows `points`. The library's `fitToCoordinates` is not used because it
- * zooms to the maximum level for one point, or for a vehicle that stands at its stop.
+ * Returns the region that shows `fitPoints`. The library's `fitToCoordinates` is not used because
+ * it zooms to the maximum level for one point, or for a vehicle that stands at its stop.
  */
-export function calculateFitRegion(points) {
+export function calculateFitRegion(fitPoints) {
+  const points = fitPoints.filter(hasCoordinates);
   if (points.length === 0) return WIDE_REGION;
   const latitudeRange = calculateRange(points.map((point) => point.lat));
   const longitudeRange = calculateRange(points.map((point) => point.lng));
