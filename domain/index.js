@@ -6,5 +6,6 @@ export * from './src/notifications/index.js';
 export * from './src/planning/index.js';
 export * from './src/positions/index.js';
 export * from './src/records/index.js';
+export * from './src/riderImport/index.js';
 export * from './src/schedules/index.js';
 export * from './src/tripEvents/index.js';

@@ -4,6 +4,7 @@ import express, { json } from 'express';
 import helmet from 'helmet';
 import { requireSession } from './access/middleware.js';
 import { createAccountRouter, createSignInRouter } from './auth/routes.js';
+import { createExportRouter } from './exports/routes.js';
 import { createGuardianRouter } from './guardians/routes.js';
 import { createErrorHandler, handleUnknownRoute } from './http/errorHandler.js';
 import { createHealthRouter } from './http/healthRouter.js';
@@ -13,7 +14,9 @@ import { createManifestRouter } from './manifests/routes.js';
 import { createNotificationRouter } from './notifications/routes.js';
 import { createOrganizationRouter } from './organizations/routes.js';
 import { createPositionRouter } from './positions/routes.js';
+import { createPinRouter } from './records/pinRoutes.js';
 import { createRecordRouter } from './records/routes.js';
+import { createRiderImportRouter } from './riderImport/routes.js';
 import { createScheduleRouter } from './schedules/routes.js';
 import { createTripEventRouter } from './tripEvents/routes.js';
 
@@ -28,6 +31,9 @@ const SESSION_ROUTER_FACTORIES = [
   createManifestRouter,
   createScheduleRouter,
   createRecordRouter,
+  createPinRouter,
+  createRiderImportRouter,
+  createExportRouter,
   createLinkRouter,
   createOrganizationRouter,
   createAccountRouter,

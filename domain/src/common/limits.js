@@ -13,4 +13,5 @@ export const LIMITS = {
   scheduleDays: 366,
   importFileBytes: 10 * 1024 * 1024,
   importRowCount: 50_000,
+  tripLogStopCount: 100_000,
 };

@@ -16,6 +16,7 @@ import { prepareRiderDeletion } from './deleteRider.js';
 import { isRecordOf } from './recordQueries.js';
 import { lockFutureManifests } from './riderPlans.js';
 
+const { importedPlaces, ...LISTED_COLUMNS } = getTableColumns(riders);
 const GUARDIAN_COUNT = sql`(select count(*)::int from guardian_links where rider_id = riders.id and status = 'approved')`;
 
 export function lacksPin(placeColumn) {
@@ -66,7 +67,7 @@ export const riderRecordType = {
   table: riders,
   schema: riderSchema,
   columns: {
-    ...getTableColumns(riders),
+    ...LISTED_COLUMNS,
     clientName: sql`(select name from clients where clients.id = riders.client_id)`,
     guardianCount: GUARDIAN_COUNT,
   },

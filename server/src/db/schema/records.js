@@ -76,6 +76,8 @@ export const riders = pgTable(
     defaultDropoff: jsonb(),
     // `[{ field, place }]`: replaced default places that future stops still use, or null.
     formerPlaces: jsonb(),
+    // `{ defaultPickup, defaultDropoff }` as the last imported file gave them, or null.
+    importedPlaces: jsonb(),
     needs: text(),
     usesWheelchair: boolean().notNull().default(false),
     defaultEscortCount: integer().notNull().default(0),

@@ -1,0 +1,3 @@
+export * from './importFields.js';
+export * from './pinSchemas.js';
+export * from './proposeColumnMapping.js';

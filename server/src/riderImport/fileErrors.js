@@ -1,0 +1,23 @@
+import { formatCount, LIMITS } from '@ridebell/domain';
+import { HttpError } from '../http/errors.js';
+
+const SIZE_LIMIT_TEXT = `${LIMITS.importFileBytes / 1024 ** 2} MB`;
+
+export function createFileSizeError() {
+  const message = `A file can be at most ${SIZE_LIMIT_TEXT}. Split it into smaller files.`;
+  return new HttpError(413, 'file_too_large', message);
+}
+
+export function createContentSizeError() {
+  const message = `This file expands to more than the limit of ${SIZE_LIMIT_TEXT} of data. Remove the sheets and columns that you don't need, or split it.`;
+  return new HttpError(413, 'file_too_large', message);
+}
+
+export function createRowCountError() {
+  const message = `A file can have at most ${formatCount(LIMITS.importRowCount, 'row')}. Split it into smaller files.`;
+  return new HttpError(413, 'too_many_rows', message);
+}
+
+export function createUnreadableFileError(message) {
+  return new HttpError(400, 'unreadable_file', message);
+}
