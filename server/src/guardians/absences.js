@@ -7,7 +7,7 @@ import {
   listDistinct,
   resolveLocalTime,
 } from '@ridebell/domain';
-import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { loadAudience } from '../access/audience.js';
 import { authorizeRider } from '../access/riderAccess.js';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
@@ -48,27 +48,43 @@ function hasStopDuringAbsence({ riderId, startDate, endDate }, timeZone) {
   )`;
 }
 
-async function listAbsenceChanges(transaction, actor, absence, { condition, canCancel }) {
+async function listAbsenceChanges(transaction, actor, absence, canCancel) {
   const affectedManifests = await lockAndLoadManifests(
     transaction.database,
-    and(hasStopDuringAbsence(absence, actor.organization.timeZone), CAN_STILL_RUN, condition),
+    and(hasStopDuringAbsence(absence, actor.organization.timeZone), CAN_STILL_RUN),
   );
   const edits = affectedManifests.map((manifest) => ({ before: manifest, after: manifest }));
   return (await syncAbsences(transaction, actor, edits, canCancel)).filter(isEffectiveChange);
 }
 
+/** Lists `{ date, driverId }` for each published ride that `changes` cancel or restore. */
+function listChangedRides(changes, timeZone) {
+  return changes
+    .filter(({ after }) => after.isPublished)
+    .flatMap(({ before, after }) =>
+      after.stops
+        .filter((stop, index) => stop.type === 'pickup' && stop.state !== before.stops[index].state)
+        .map((stop) => ({
+          date: getLocalDate(stop.scheduledAt, timeZone),
+          driverId: after.driverId,
+        })),
+    );
+}
+
 /** Stores the changes, with one alert for each linked user, dispatcher and affected driver. */
-async function commitAbsenceChanges(transaction, { rider, organization }, changes, alert) {
-  const storedManifests = await commitChanges(transaction, changes, () => []);
-  const driverIds = listDistinct(
-    storedManifests.filter((manifest) => manifest.isPublished).map((manifest) => manifest.driverId),
-  );
+async function commitAbsenceChanges(transaction, actor, { absence, changes, kind, createMessage }) {
+  const { rider, organization } = actor;
+  await commitChanges(transaction, changes, () => []);
+  const rides = listChangedRides(changes, organization.timeZone);
+  const rideDates = rides.map((ride) => ride.date);
+  const message = createMessage(actor, absence, rideDates);
+  const driverIds = listDistinct(rides.map((ride) => ride.driverId));
   const subjects = { riderIds: [rider.id], driverIds };
   const audience = await loadAudience(transaction.database, organization.id, subjects);
   const recipients = listRecipients(audience, { ...subjects, includesDispatch: true });
   await storeAlerts(
     transaction,
-    recipients.map((recipient) => ({ ...alert, recipient, orgId: organization.id })),
+    recipients.map((recipient) => ({ ...message, kind, recipient, orgId: organization.id })),
   );
 }
 
@@ -101,10 +117,12 @@ export function createAbsence(context, actor, input) {
       .returning();
     const canCancel = (pickup) =>
       pickup.riderId === rider.id && isDuringAbsence(pickup, absence, organization.timeZone);
-    const changes = await listAbsenceChanges(transaction, actor, absence, { canCancel });
-    await commitAbsenceChanges(transaction, actor, changes, {
+    const changes = await listAbsenceChanges(transaction, actor, absence, canCancel);
+    await commitAbsenceChanges(transaction, actor, {
+      absence,
+      changes,
       kind: 'cancel_stop',
-      ...createAbsenceMessage(actor, absence),
+      createMessage: createAbsenceMessage,
     });
     return serializeAbsence(absence);
   });
@@ -139,14 +157,13 @@ export async function deleteAbsence(context, user, absenceId) {
       .where(eq(absences.id, absenceId))
       .returning();
     requireResource(deletedAbsence, 'absence');
-    const changes = await listAbsenceChanges(transaction, actor, absence, {
-      condition: isNull(manifests.startedAt),
-      canCancel: () => false,
-    });
+    const changes = await listAbsenceChanges(transaction, actor, absence, () => false);
     assertSeatsAreFree(changes, actor.rider);
-    await commitAbsenceChanges(transaction, actor, changes, {
+    await commitAbsenceChanges(transaction, actor, {
+      absence,
+      changes,
       kind: 'undo_event',
-      ...createAbsenceUndoMessage(actor, absence),
+      createMessage: createAbsenceUndoMessage,
     });
   });
 }

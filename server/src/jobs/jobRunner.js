@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@ridebell/domain';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
+import { disconnectEndedSessions } from './disconnectEndedSessions.js';
 import { sendOverdueAlerts } from './sendOverdueAlerts.js';
 
 async function evictUnusedCacheEntries({ realtime, positionStore }) {
@@ -10,6 +11,7 @@ async function evictUnusedCacheEntries({ realtime, positionStore }) {
 // Each job is safe to run in several processes at once.
 const JOBS = [
   { runJob: sendOverdueAlerts, intervalMs: 15 * SECOND_MS },
+  { runJob: disconnectEndedSessions, intervalMs: MINUTE_MS },
   { runJob: evictUnusedCacheEntries, intervalMs: 2 * MINUTE_MS },
   { runJob: deleteExpiredRows, intervalMs: 10 * MINUTE_MS },
 ];

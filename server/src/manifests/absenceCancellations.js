@@ -47,7 +47,7 @@ function createRestoration(pickup, { user, role }, now) {
   return { eventHistory: [], event };
 }
 
-function findPickupUpdate(pickup, riderAbsences, { actor, now, canCancel }) {
+function findPickupUpdate(manifest, pickup, riderAbsences, { actor, now, canCancel }) {
   const coveringAbsences = riderAbsences.filter((absence) =>
     isDuringAbsence(pickup, absence, actor.organization.timeZone),
   );
@@ -55,9 +55,9 @@ function findPickupUpdate(pickup, riderAbsences, { actor, now, canCancel }) {
   const [entry] = pickup.eventHistory;
   if (!entry) return absence && canCancel(pickup) ? createCancellation(pickup, absence, now) : null;
   if (!entry.absenceId || coveringAbsences.some(({ id }) => id === entry.absenceId)) return null;
-  return absence
-    ? { eventHistory: [{ ...entry, absenceId: absence.id }] }
-    : createRestoration(pickup, actor, now);
+  if (absence) return { eventHistory: [{ ...entry, absenceId: absence.id }] };
+  // After Start, the vehicle may have passed the stop.
+  return manifest.startedAt ? null : createRestoration(pickup, actor, now);
 }
 
 function syncManifest(manifest, absencesByRiderId, options) {
@@ -65,7 +65,7 @@ function syncManifest(manifest, absencesByRiderId, options) {
   const stops = manifest.stops.map((stop) => {
     const update =
       stop.type === 'pickup' &&
-      findPickupUpdate(stop, absencesByRiderId.get(stop.riderId) ?? [], options);
+      findPickupUpdate(manifest, stop, absencesByRiderId.get(stop.riderId) ?? [], options);
     if (!update) return stop;
     if (update.event) events.push({ ...update.event, manifestId: manifest.id, status: 'applied' });
     return { ...stop, eventHistory: update.eventHistory };

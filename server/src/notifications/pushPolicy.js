@@ -41,6 +41,12 @@ function isMuted(alert, riderById) {
   );
 }
 
+/** Lists a key for the recipient and each rider that the alert is about. */
+function listRiderKeys({ recipient, stop }) {
+  const riderIds = stop ? [stop.riderId] : recipient.riderIds;
+  return riderIds.map((riderId) => `${recipient.userId}:${riderId}`);
+}
+
 /**
  * Returns, for each of `alerts` (oldest first), why it is not pushed, or null if it is. Of several
  * trip events in one request, only the newest pushable one per user and rider is pushed.
@@ -54,7 +60,7 @@ export function listPushSkipReasons(alerts, riderById, now) {
     if (isMuted(alert, riderById)) return 'muted';
     if (getPushExpiry(alert, now) < now) return 'outdated';
     if (!alert.event) return null;
-    const keys = alert.recipient.riderIds.map((riderId) => `${alert.recipient.userId}:${riderId}`);
+    const keys = listRiderKeys(alert);
     if (keys.length > 0 && keys.every((key) => pushedKeys.has(key))) return 'outdated';
     for (const key of keys) pushedKeys.add(key);
     return null;

@@ -29,6 +29,12 @@ export function listRecipients(
   return [...recipientByUserId.values()];
 }
 
+/** Lists the records of a recipient's own riders on a manifest. */
+export function listRecipientRiders(manifest, recipient) {
+  const riders = [...manifest.riders, ...manifest.stops.map((stop) => stop.rider)];
+  return recipient.riderIds.map((riderId) => riders.find((rider) => rider?.id === riderId));
+}
+
 export function isLinkedRecipient(recipient) {
   return recipient.recipientType === 'linked';
 }

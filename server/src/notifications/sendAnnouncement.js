@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { listManifestRiderIds } from '@ridebell/domain';
 import { HttpError } from '../http/errors.js';
-import { listRecipientRiders } from './alerts/tripEventAlerts.js';
 import { createAnnouncementMessage } from './messages/noticeMessages.js';
-import { listRecipients } from './recipients.js';
+import { listRecipientRiders, listRecipients } from './recipients.js';
 import { storeTimedAlerts } from './storeTimedAlerts.js';
 
 /** Sends dispatch's message to a manifest's linked users and driver, once per `id`. */

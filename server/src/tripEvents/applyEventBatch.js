@@ -5,13 +5,7 @@ import {
   isPlausiblePoint,
   STOP_EVENT_KINDS,
 } from '@ridebell/domain';
-import { assertEventAllowed } from './eventSender.js';
-
-const REASSIGNED_OUTCOME = {
-  status: 'rejected',
-  code: 'driver_reassigned',
-  message: 'Dispatch had taken this trip off the driver by then.',
-};
+import { assertEventAllowed, findDriverRejection } from './eventSender.js';
 
 /** Returns the event as it is logged: with its author, and only the fields that its kind uses. */
 export function normalizeEvent(event, { actor, manifestId, now }) {
@@ -70,10 +64,7 @@ export function applyEventBatch(
 
     assertEventAllowed(manifest, sender, inputEvent);
     const event = normalizeEvent(inputEvent, { actor, manifestId: manifest.id, now });
-    const isAfterReassignment = sender.replacedAt !== null && event.at > sender.replacedAt;
-    const outcome = isAfterReassignment
-      ? { ...REASSIGNED_OUTCOME, manifest }
-      : applyTripEvent(manifest, event);
+    const outcome = findDriverRejection(manifest, sender, event) ?? applyTripEvent(manifest, event);
     if (outcome.undoneEvent) event.stopId = outcome.undoneEvent.stopId;
 
     manifest = outcome.manifest;

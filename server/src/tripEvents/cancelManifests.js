@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { applyTripEvent, formatCount } from '@ridebell/domain';
+import { applyTripEvent } from '@ridebell/domain';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { commitChanges } from '../manifests/commitChanges.js';
 import {
   createClosedManifestError,
   lockSelectedManifests,
 } from '../manifests/editableManifests.js';
-import { mergeAlertsByUser } from '../notifications/alerts/mergeAlerts.js';
-import { listTripEventAlerts } from '../notifications/alerts/tripEventAlerts.js';
+import { listCancellationAlerts } from '../notifications/alerts/cancellationAlerts.js';
 import { listLogRows, normalizeEvent } from './applyEventBatch.js';
 
 /** Cancels locked manifests as one action, so that each user gets one alert. */
@@ -30,10 +29,11 @@ export function cancelManifests(transaction, actor, manifests, { note, closureId
       };
     });
   return commitChanges(transaction, changes, (audience, storedChanges) => {
-    const alerts = storedChanges.flatMap(({ after, events: [event] }) =>
-      listTripEventAlerts({ audience, actor, now }, event, { manifest: after }),
-    );
-    return mergeAlertsByUser(alerts, (tripCount) => `${formatCount(tripCount, 'trip')} cancelled`);
+    const cancellations = storedChanges.map(({ after, events: [event] }) => ({
+      manifest: after,
+      event,
+    }));
+    return listCancellationAlerts({ audience, now }, cancellations);
   });
 }
 

@@ -1,30 +1,20 @@
-import { findPickupByEventId } from '@ridebell/domain';
+import { findPickupByEventId, isUnstartedManifest } from '@ridebell/domain';
 import { findFormerDriver, findViewer, requireViewer } from '../access/manifestAccess.js';
-import { createForbiddenError, createNotFoundError } from '../http/errors.js';
+import { createForbiddenError, createNotFoundError, requireResource } from '../http/errors.js';
 
-/**
- * Returns in what capacity a user sends events, as `{ role, isStaff, isDispatch, replacedAt,
- * viewer }`. A former driver has a `replacedAt` if they were reassigned, and may have no `viewer`.
- */
-export function requireSender(snapshot, userId, events) {
-  const viewer = snapshot && findViewer(snapshot, userId);
-  const formerDriver = snapshot && !viewer?.isStaff && findFormerDriver(snapshot, userId);
-  // A former driver can also be the guardian of a rider on the manifest.
-  const actsAsGuardian =
-    viewer && events.every((event) => isOwnRideEvent(snapshot.manifest, viewer, event));
-  if (formerDriver && !actsAsGuardian) {
-    return {
-      role: 'driver',
-      isStaff: true,
-      isDispatch: false,
-      replacedAt: formerDriver.replacedAt,
-      viewer,
-    };
-  }
-  const { role, isStaff, isDispatch } = requireViewer(snapshot, userId);
-  return { role, isStaff, isDispatch, replacedAt: null, viewer };
-}
+const REASSIGNED_REJECTION = {
+  status: 'rejected',
+  code: 'driver_reassigned',
+  message: 'Dispatch had taken this trip off the driver by then.',
+};
 
+const UNSTARTED_REJECTION = {
+  status: 'rejected',
+  code: 'manifest_unstarted',
+  message: 'Before the trip starts, only dispatch or a guardian can change a ride.',
+};
+
+/** Returns the stop whose ride `event` cancels or corrects, or undefined for other events. */
 function findTargetStop(manifest, { kind, stopId, targetEventId }) {
   if (kind === 'undo_event') return findPickupByEventId(manifest, targetEventId);
   return kind === 'cancel_stop' ? manifest.stops.find((stop) => stop.id === stopId) : undefined;
@@ -34,7 +24,30 @@ function isOwnRideEvent(manifest, viewer, event) {
   return viewer.riderIds.includes(findTargetStop(manifest, event)?.riderId);
 }
 
-/** Throws unless the sender's role allows `event`. A linked user may only cancel or restore their own ride. */
+/**
+ * Returns in what capacity a user sends events, as `{ role, isStaff, isDispatch, replacedAt,
+ * viewer }`. A former driver has a `replacedAt` if they were reassigned, and may have no `viewer`.
+ */
+export function requireSender(snapshot, userId, events) {
+  const { manifest } = requireResource(snapshot, 'trip');
+  const viewer = findViewer(snapshot, userId);
+  // A driver, or a former one, can also be the guardian of a rider on the manifest.
+  const concernsOwnRiders =
+    viewer && events.every((event) => isOwnRideEvent(manifest, viewer, event));
+
+  const formerDriver = findFormerDriver(snapshot, userId);
+  if (formerDriver && !viewer?.isStaff && !concernsOwnRiders) {
+    const { replacedAt } = formerDriver;
+    return { role: 'driver', isStaff: true, isDispatch: false, replacedAt, viewer };
+  }
+  const { role, isStaff, isDispatch } = requireViewer(snapshot, userId);
+  if (role === 'driver' && concernsOwnRiders && isUnstartedManifest(manifest)) {
+    return { role: 'guardian', isStaff: false, isDispatch: false, replacedAt: null, viewer };
+  }
+  return { role, isStaff, isDispatch, replacedAt: null, viewer };
+}
+
+/** Throws if the sender's role never allows `event`. A linked user may only cancel or restore their own ride. */
 export function assertEventAllowed(manifest, sender, event) {
   if (sender.isStaff) {
     const isDispatchOnly = event.kind === 'cancel_manifest' && manifest.kind === 'individual';
@@ -43,4 +56,19 @@ export function assertEventAllowed(manifest, sender, event) {
   }
   if (event.kind !== 'cancel_stop' && event.kind !== 'undo_event') throw createForbiddenError();
   if (!isOwnRideEvent(manifest, sender.viewer, event)) throw createNotFoundError('ride');
+}
+
+/**
+ * Returns the rejected outcome of an event that a driver may not send at this point, or null. An
+ * offline driver can't foresee these, so they reject one event and not the whole request.
+ */
+export function findDriverRejection(manifest, sender, event) {
+  if (sender.role !== 'driver') return null;
+  if (sender.replacedAt && event.at > sender.replacedAt) {
+    return { ...REASSIGNED_REJECTION, manifest };
+  }
+  if (isUnstartedManifest(manifest) && findTargetStop(manifest, event)) {
+    return { ...UNSTARTED_REJECTION, manifest };
+  }
+  return null;
 }

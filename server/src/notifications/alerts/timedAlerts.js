@@ -1,4 +1,5 @@
 import {
+  APPROACH_THRESHOLD_OPTIONS,
   calculateApproachMinutes,
   calculateDelayLevel,
   calculateDelayMinutes,
@@ -18,11 +19,11 @@ import {
 } from '../messages/timedMessages.js';
 import { isLinkedRecipient, listRecipients } from '../recipients.js';
 
-// These conditions hold over a period and are evaluated again and again. Each function lists
+// These conditions hold over a period and are evaluated repeatedly. Each function lists
 // candidates, `{ kind, recipient, manifest, stop?, key, level, createMessage }`, and
 // `storeTimedAlerts` sends one only if the user has not had its `key` at that `level` or higher.
 
-const MAX_APPROACH_THRESHOLD_MINUTES = 10;
+const MAX_APPROACH_THRESHOLD_MINUTES = Math.max(...APPROACH_THRESHOLD_OPTIONS);
 
 function listStopRecipients({ manifest, audience }, { stop, riders }, includesDispatch) {
   const riderIds = riders.map((rider) => rider.id);
@@ -41,7 +42,7 @@ function getStopKey(prefix, stop) {
   return `${prefix}:${stop.id}:${stop.scheduledAt}`;
 }
 
-// Linked users hear about each of their stops, and dispatch once per manifest.
+// Linked users are alerted for each of their stops, and dispatch once per manifest.
 function createDelayCandidate({ recipient, facts }, { keyPrefix, level, createMessage }) {
   const { manifest, stop } = facts;
   const identity = isLinkedRecipient(recipient)

@@ -1,12 +1,12 @@
 import {
+  formatCount,
   formatDateRange,
   formatManifestName,
   formatTime,
   getFirstName,
   TRIP_EVENT_LABELS,
 } from '@ridebell/domain';
-import { formatTripSubject } from './manifestEventMessages.js';
-import { formatAuthor, formatNames } from './phrases.js';
+import { formatAuthor, formatDates, formatNames, formatTripSubject } from './phrases.js';
 
 export const TEST_MESSAGE = {
   title: 'Test alert',
@@ -35,19 +35,33 @@ export function createAnnouncementMessage(facts, message) {
   return { title: `About ${formatTripSubject(facts)}`, body: message };
 }
 
-export function createAbsenceMessage(actor, absence) {
+/** `rideDates` has the date of each ride that the absence cancelled. */
+export function createAbsenceMessage(actor, absence, rideDates) {
+  const { name } = actor.rider;
   const dates = formatDateRange(absence.startDate, absence.endDate);
+  const result =
+    rideDates.length > 0
+      ? `This cancelled ${formatCount(rideDates.length, 'ride')}.`
+      : 'No booked ride was cancelled.';
   return {
-    title: `${getFirstName(actor.rider.name)} is not riding`,
-    body: `${actor.rider.name}'s rides for ${dates} were cancelled by ${formatAuthor(actor)}.`,
+    title: `${getFirstName(name)} is not riding`,
+    body: `${formatAuthor(actor)} marked ${name} as not riding on ${dates}. ${result}`,
     namedUserId: actor.user.id,
   };
 }
 
-export function createAbsenceUndoMessage({ rider }, absence) {
+/** `rideDates` has the date of each restored ride. A Start or another absence keeps a ride cancelled. */
+export function createAbsenceUndoMessage({ rider }, absence, rideDates) {
+  if (rideDates.length > 0) {
+    return {
+      title: `${getFirstName(rider.name)} is riding again`,
+      body: `${rider.name}'s rides are back on for ${formatDates(rideDates)}.`,
+    };
+  }
+  const dates = formatDateRange(absence.startDate, absence.endDate);
   return {
-    title: `${getFirstName(rider.name)} is riding again`,
-    body: `${rider.name}'s rides for ${formatDateRange(absence.startDate, absence.endDate)} are back on, except on trips that have already started.`,
+    title: `Absence removed for ${getFirstName(rider.name)}`,
+    body: `${rider.name}'s absence for ${dates} was removed. No ride was restored.`,
   };
 }
 

@@ -11,26 +11,32 @@ import { formatNames } from './phrases.js';
 // `riders` are the recipient's own riders at `stop`. It is empty for staff.
 
 function formatStopSubject({ manifest, stop, riders, organization }) {
-  if (riders.length === 0) return `The next stop of ${formatManifestName(manifest, organization)}`;
-  return `${formatNames(riders)}'s ${STOP_TYPE_NOUNS[stop.type]}`;
+  const noun = STOP_TYPE_NOUNS[stop.type];
+  return riders.length > 0
+    ? `${formatNames(riders)}'s ${noun}`
+    : `A ${noun} on ${formatManifestName(manifest, organization)}`;
 }
 
 export function createApproachMessage(facts, { approachMinutes, now }) {
   const { manifest, stop, organization } = facts;
-  const time = formatTime(addMinutes(now, approachMinutes), organization);
+  const expectedTime = formatTime(addMinutes(now, Math.round(approachMinutes)), organization);
+  const scheduledTime = formatTime(stop.scheduledAt, organization);
   return {
     title: `${manifest.vehicle.label} is about ${formatDuration(Math.max(1, approachMinutes))} away`,
-    body: `${formatStopSubject(facts)} at ${formatPlace(stop.place)} is at about ${time}.`,
+    body: `${formatStopSubject(facts)} at ${formatPlace(stop.place)} is expected at about ${expectedTime} (scheduled for ${scheduledTime}).`,
   };
 }
 
 export function createDelayMessage(facts, delayMinutes) {
   const { manifest, stop, organization } = facts;
-  const expectedTime = formatTime(addMinutes(stop.scheduledAt, delayMinutes), organization);
+  const expectedTime = formatTime(
+    addMinutes(stop.scheduledAt, Math.round(delayMinutes)),
+    organization,
+  );
   const scheduledTime = formatTime(stop.scheduledAt, organization);
   return {
     title: `${manifest.vehicle.label} is about ${formatDuration(delayMinutes)} late`,
-    body: `${formatStopSubject(facts)} is now about ${expectedTime}, instead of ${scheduledTime}.`,
+    body: `${formatStopSubject(facts)} is now expected at about ${expectedTime} instead of ${scheduledTime}.`,
   };
 }
 

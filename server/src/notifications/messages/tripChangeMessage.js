@@ -1,12 +1,5 @@
-import { formatDate, formatList, groupBy, listDistinct } from '@ridebell/domain';
-import { formatFirstNames, joinSentences } from './phrases.js';
-
-const MAX_LISTED_DATE_COUNT = 3;
-
-function formatDates(dates) {
-  if (dates.length <= MAX_LISTED_DATE_COUNT) return formatList(dates.map(formatDate));
-  return `${dates.length} dates from ${formatDate(dates[0])} to ${formatDate(dates.at(-1))}`;
-}
+import { groupBy, listDistinct } from '@ridebell/domain';
+import { formatDates, formatFirstNames, joinSentences } from './phrases.js';
 
 function getOutcomeWord(phrases) {
   if (phrases.every((phrase) => phrase.isBooking)) return 'booked';
@@ -20,10 +13,7 @@ export function createTripChangeMessage(phrases, riders) {
     ...phrases.filter((phrase) => phrase.isMinor),
   ];
   const sentences = [...groupBy(majorPhrasesFirst, (phrase) => phrase.text)].map(
-    ([text, group]) => {
-      const dates = listDistinct(group.map((phrase) => phrase.date)).sort();
-      return `${text} on ${formatDates(dates)}.`;
-    },
+    ([text, group]) => `${text} on ${formatDates(group.map((phrase) => phrase.date))}.`,
   );
   const isPlural = listDistinct(phrases.map((phrase) => phrase.manifestId)).length > 1;
   const title = `${isPlural ? 'Trips' : 'Trip'} ${getOutcomeWord(phrases)}`;

@@ -7,6 +7,7 @@ import {
   getLocalDate,
   getMinutesBetween,
   groupBy,
+  isFinishedStop,
   isSamePlace,
   matchStops,
   STOP_TYPE_NOUNS,
@@ -17,17 +18,17 @@ import {
 
 const MIN_PUSHED_TIME_CHANGE_MINUTES = 5;
 
-export function isPlannedManifest(manifest) {
+function isPlannedManifest(manifest) {
   return Boolean(manifest?.isPublished) && manifest.status !== 'cancelled';
 }
 
-/** Returns a Map from rider id to `{ rider, manifest, stops }`, without cancelled rides. */
+/** Returns a Map from rider id to `{ rider, manifest, stops }`, without the rides that have ended. */
 export function getRiderItineraries(manifest) {
   if (!isPlannedManifest(manifest)) return new Map();
-  const plannedStops = manifest.stops.filter((stop) => stop.state !== 'cancelled');
+  const plannedStops = manifest.stops.filter((stop) => !isFinishedStop(stop));
   const itineraries =
     manifest.kind === 'group'
-      ? manifest.riders.map((rider) => ({ rider, manifest, stops: plannedStops }))
+      ? manifest.riders.map((rider) => ({ rider, manifest, stops: manifest.stops }))
       : [...groupBy(plannedStops, (stop) => stop.riderId).values()].map((stops) => ({
           rider: stops[0].rider,
           manifest,
@@ -88,11 +89,11 @@ function describeStopChanges(riderName, previousStops, stops, organization) {
   const matches = matchStops(previousStops, stops);
   const formatSubject = (stop) => `${riderName}'s ${STOP_TYPE_NOUNS[stop.type]}`;
   const formatStop = (stop) =>
-    `${formatSubject(stop)} at ${formatTime(stop.scheduledAt, organization)}`;
+    `${STOP_TYPE_NOUNS[stop.type]} at ${formatTime(stop.scheduledAt, organization)}`;
   const changePhrases = stops.flatMap((stop, index) => {
     const previousStop = matches[index];
     if (!previousStop)
-      return [{ text: `${formatStop(stop)} at ${formatPlace(stop.place)} was added` }];
+      return [{ text: `${riderName} has a new ${formatStop(stop)} at ${formatPlace(stop.place)}` }];
     return [
       ...describeTimeChange(
         formatSubject(stop),
@@ -105,17 +106,17 @@ function describeStopChanges(riderName, previousStops, stops, organization) {
   });
   const removalPhrases = previousStops
     .filter((stop) => !matches.includes(stop))
-    .map((stop) => ({ text: `${formatStop(stop)} was removed` }));
+    .map((stop) => ({ text: `${riderName} no longer has a ${formatStop(stop)}` }));
   return [...changePhrases, ...removalPhrases];
 }
 
 /** Describes how a rider's itinerary changed. One of the two itineraries may be undefined. */
 export function describeRiderChange(previous, current, organization) {
   const { rider, manifest, stops } = current ?? previous;
-  const pickup = `${rider.name}'s pickup at ${formatTime(stops[0].scheduledAt, organization)}`;
-  if (!current) return [{ text: `${pickup} was removed`, isRemoval: true }];
+  const pickup = `pickup at ${formatTime(stops[0].scheduledAt, organization)}`;
+  if (!current) return [{ text: `${rider.name} no longer has a ${pickup}`, isRemoval: true }];
   if (!previous) {
-    const text = `${pickup} from ${formatPlace(stops[0].place)} is booked with ${manifest.vehicle.label}`;
+    const text = `${rider.name}'s ${pickup} from ${formatPlace(stops[0].place)} is booked with ${manifest.vehicle.label}`;
     return [{ text, isBooking: true }];
   }
   return [
