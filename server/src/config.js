@@ -7,7 +7,7 @@ function createIntegerVariable(min, max) {
 
 function createUrlVariable(protocolPattern, example) {
   const message = `expected an address such as ${example}`;
-  return z.string(message).regex(protocolPattern, message);
+  return z.string(message).refine((url) => protocolPattern.test(url) && URL.canParse(url), message);
 }
 
 const environmentSchema = z.object({

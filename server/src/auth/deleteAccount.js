@@ -1,5 +1,5 @@
 import { DEFAULT_ALERT_SETTINGS } from '@ridebell/domain';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import {
   invitations,
   linkRequests,
@@ -13,6 +13,7 @@ import { lockOrganization, runInTransaction } from '../db/transactions.js';
 import { HttpError } from '../http/errors.js';
 import { endMembership, isLastAdmin } from '../organizations/memberships.js';
 import { setSubscriptionState } from '../organizations/subscription.js';
+import { replaceNameInAlerts } from './profile.js';
 import { revokeSessions, updateUser } from './users.js';
 
 const DELETED_USER_NAME = 'A deleted user';
@@ -51,28 +52,31 @@ async function leaveOrganizations(transaction, userId) {
     .orderBy(memberships.orgId);
   for (const membership of userMemberships) {
     await lockOrganization(database, membership.orgId);
-    if (await isLastAdmin(database, membership))
+    if (await isLastAdmin(database, membership)) {
       await closeUnusedOrganization(database, membership);
+    }
     await endMembership(transaction, membership);
   }
 }
 
 /** Removes a user's personal data and access. The users row stays, so that trip history is whole. */
-export function deleteAccount(context, { id: userId, email, displayName }) {
+export function deleteAccount(context, user) {
+  const { id: userId, email } = user;
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     await leaveOrganizations(transaction, userId);
     await revokeSessions(transaction, eq(sessions.userId, userId));
-    await database.delete(notifications).where(eq(notifications.userId, userId));
+    const isLinkRequestAlert = and(
+      eq(notifications.namedUserId, userId),
+      eq(notifications.kind, 'link_requested'),
+    );
+    await database
+      .delete(notifications)
+      .where(or(eq(notifications.userId, userId), isLinkRequestAlert));
     await database.delete(linkRequests).where(eq(linkRequests.userId, userId));
     await database.delete(signInCodes).where(eq(signInCodes.email, email));
-    await database
-      .update(notifications)
-      .set({
-        body: sql`replace(${notifications.body}, ${displayName}, ${DELETED_USER_NAME})`,
-        namedUserId: null,
-      })
-      .where(eq(notifications.namedUserId, userId));
+    await database.delete(invitations).where(eq(invitations.email, email));
+    await replaceNameInAlerts(database, user, DELETED_USER_NAME);
     await updateUser(database, userId, {
       email: null,
       displayName: DELETED_USER_NAME,

@@ -26,13 +26,14 @@ export async function signUp(context, { email, password, displayName }) {
     displayName,
     passwordHash: await hash(password),
   });
-  if (!user)
+  if (!user) {
     throw createFieldError(
       409,
       'email_taken',
       'email',
       'This email already has an account. Sign in instead.',
     );
+  }
   return { token: await createSession(context, user.id, 'password'), user: serializeUser(user) };
 }
 

@@ -14,8 +14,9 @@ import { createRouter } from '../http/router.js';
 import { deleteAccount } from './deleteAccount.js';
 import { getAccount } from './getAccount.js';
 import { changePassword, signInWithPassword, signUp } from './passwords.js';
+import { updateProfile } from './profile.js';
 import { requestSignInCode, signInWithCode } from './signInCodes.js';
-import { revokeSessions, serializeUser, updateUser } from './users.js';
+import { revokeSessions } from './users.js';
 
 /** The routes that need no session. */
 export function createSignInRouter(context) {
@@ -57,7 +58,7 @@ export function createAccountRouter(context) {
 
   router.patch('/me', async ({ user, body }, response) => {
     const profile = parseInput(profileSchema, { displayName: user.displayName, ...body });
-    response.json(serializeUser(await updateUser(context.database, user.id, profile)));
+    response.json(await updateProfile(context, user, profile));
   });
 
   router.put('/me/password', async ({ session, body, ip }, response) => {

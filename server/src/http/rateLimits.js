@@ -8,11 +8,22 @@ const ATTEMPTS_PER_ACCOUNT = 10;
 // Everyone at a school can share one IP address.
 const ATTEMPTS_PER_IP_ADDRESS = 300;
 
+// Emails and IP addresses are personal data, so only their hashes are stored.
+function hashKey(key) {
+  return hash('sha256', String(key));
+}
+
+function refundPoint(limiter, key) {
+  return limiter.reward(hashKey(key));
+}
+
 async function consumePoint(limiter, key) {
   try {
-    await limiter.consume(key);
+    await limiter.consume(hashKey(key));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    // A refused attempt did not fail. Counting it would let a burst of valid ones lock the account.
+    await refundPoint(limiter, key);
     const retryMinutes = Math.ceil(rejection.msBeforeNext / MINUTE_MS);
     const message = `Too many attempts: the limit is ${limiter.points} per ${WINDOW_MINUTES} minutes. Try again in ${retryMinutes} min.`;
     throw new HttpError(429, 'rate_limited', message);
@@ -35,8 +46,9 @@ function createRateLimit(database, name) {
   const ipAddressLimiter = createLimiter('ip', ATTEMPTS_PER_IP_ADDRESS);
 
   async function countAttempt({ account, ipAddress }) {
-    await consumePoint(accountLimiter, hash('sha256', account));
+    // The IP address comes first, so that one past its limit can't lock more accounts.
     await consumePoint(ipAddressLimiter, ipAddress);
+    await consumePoint(accountLimiter, account);
   }
 
   return {
@@ -46,8 +58,8 @@ function createRateLimit(database, name) {
     async limitFailures(caller, attempt) {
       await countAttempt(caller);
       const result = await attempt();
-      await accountLimiter.reward(hash('sha256', caller.account));
-      await ipAddressLimiter.reward(caller.ipAddress);
+      await refundPoint(accountLimiter, caller.account);
+      await refundPoint(ipAddressLimiter, caller.ipAddress);
       return result;
     },
   };

@@ -46,8 +46,9 @@ export async function listLinkRequests({ database }, orgId, pageQuery) {
     .innerJoin(users, eq(users.id, linkRequests.userId));
   const page = await fetchRequestPage(query, isPending, pageQuery);
   const items = [];
-  for (const request of page.items)
+  for (const request of page.items) {
     items.push({ ...request, suggestedRiders: await listSuggestedRiders(database, request) });
+  }
   return {
     items,
     nextCursor: page.nextCursor,

@@ -1,4 +1,4 @@
-import { canAcceptLinks, normalizeSearchText } from '@ridebell/domain';
+import { normalizeSearchText } from '@ridebell/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import { loadAudience } from '../access/audience.js';
 import { linkRequests, memberships, organizations } from '../db/schema/index.js';
@@ -7,6 +7,7 @@ import { createFieldError, HttpError, requireResource } from '../http/errors.js'
 import { createLinkRequestMessage } from '../notifications/messages/noticeMessages.js';
 import { listRecipients } from '../notifications/recipients.js';
 import { storeAlerts } from '../notifications/storeAlerts.js';
+import { assertAcceptsLinks } from '../organizations/subscription.js';
 
 const MAX_PENDING_REQUESTS = 10;
 
@@ -44,8 +45,7 @@ export async function requestLink(context, user, { id, inviteCode, role, riderNa
     account: user.id,
     ipAddress,
   });
-  if (!canAcceptLinks(organization))
-    throw createFieldError(403, 'provider_not_subscribed', 'inviteCode', 'Provider not subscribed');
+  assertAcceptsLinks(organization);
 
   return runWithOrganizationLock(context, organization.id, async (transaction) => {
     const { database, now } = transaction;

@@ -9,6 +9,7 @@ import { discardPushes } from '../notifications/delivery/pushOutbox.js';
 import { createLinkApprovalMessage } from '../notifications/messages/noticeMessages.js';
 import { storeAlerts } from '../notifications/storeAlerts.js';
 import { activateMembership, CONTACT_COLUMNS } from '../organizations/memberships.js';
+import { assertAcceptsLinks } from '../organizations/subscription.js';
 import { invalidateSnapshots } from '../realtime/changeChannel.js';
 import { isRecordOf } from '../records/recordQueries.js';
 
@@ -32,8 +33,9 @@ async function requireRiders(database, orgId, riderIds) {
 
 async function setRiderUser(database, linkedRiders, userId) {
   const [rider] = linkedRiders;
-  if (linkedRiders.length > 1)
+  if (linkedRiders.length > 1) {
     throw new HttpError(422, 'one_rider_only', 'A rider account links to one rider only.');
+  }
   if (rider.riderUserId && rider.riderUserId !== userId) {
     throw new HttpError(
       409,
@@ -70,6 +72,7 @@ export async function linkUserToRiders(
   organization,
   { userId, role, riderIds, linkId },
 ) {
+  assertAcceptsLinks(organization);
   const { database } = transaction;
   const linkedRiders = await requireRiders(database, organization.id, riderIds);
   const links =
@@ -98,8 +101,9 @@ export function createGuardianLink(context, organization, { id, riderId, guardia
       eq(memberships.role, 'guardian'),
       ne(memberships.status, 'removed'),
     );
-    if ((await database.$count(memberships, isGuardianMembership)) === 0)
+    if ((await database.$count(memberships, isGuardianMembership)) === 0) {
       throw createNotFoundError('guardian');
+    }
     const [existingLink] = await database
       .select()
       .from(guardianLinks)

@@ -19,14 +19,16 @@ import {
   unlinkRiderAccount,
 } from './riderLinks.js';
 
+const PATH = '/organizations/:orgId';
+
 export function createLinkRouter(context) {
   const router = createRouter();
   const requireAdmin = requireRole(context, ADMIN_ROLES);
+  const requireDispatch = requireRole(context, DISPATCH_ROLES);
 
   router.post('/link-requests', async ({ user, body, ip }, response) => {
-    response
-      .status(201)
-      .json(await requestLink(context, user, parseInput(linkRequestSchema, body), ip));
+    const input = parseInput(linkRequestSchema, body);
+    response.status(201).json(await requestLink(context, user, input, ip));
   });
 
   router.delete('/link-requests/:id', async ({ user, params }, response) => {
@@ -34,77 +36,41 @@ export function createLinkRouter(context) {
     response.status(204).end();
   });
 
-  router.get(
-    '/organizations/:orgId/link-requests',
-    requireAdmin,
-    async ({ params, query }, response) => {
-      response.json(
-        await listLinkRequests(context, params.orgId, parseInput(listQuerySchema, query)),
-      );
-    },
-  );
+  router.get(`${PATH}/link-requests`, requireAdmin, async ({ params, query }, response) => {
+    const pageQuery = parseInput(listQuerySchema, query);
+    response.json(await listLinkRequests(context, params.orgId, pageQuery));
+  });
 
-  router.post(
-    '/organizations/:orgId/link-requests/:id/approve',
-    requireAdmin,
-    async ({ actor, params, body }, response) => {
-      const { riderIds } = parseInput(linkApprovalSchema, body);
-      response.json({
-        guardianLinks: await approveLinkRequest(context, actor.organization, params.id, riderIds),
-      });
-    },
-  );
+  router.post(`${PATH}/link-requests/:id/approve`, requireAdmin, async (request, response) => {
+    const { actor, params, body } = request;
+    const { riderIds } = parseInput(linkApprovalSchema, body);
+    const links = await approveLinkRequest(context, actor.organization, params.id, riderIds);
+    response.json({ guardianLinks: links });
+  });
 
-  router.post(
-    '/organizations/:orgId/link-requests/:id/decline',
-    requireAdmin,
-    async ({ actor, params }, response) => {
-      await declineLinkRequest(context, actor.organization, params.id);
-      response.status(204).end();
-    },
-  );
+  router.post(`${PATH}/link-requests/:id/decline`, requireAdmin, async (request, response) => {
+    await declineLinkRequest(context, request.actor.organization, request.params.id);
+    response.status(204).end();
+  });
 
-  router.post(
-    '/organizations/:orgId/guardian-links',
-    requireAdmin,
-    async ({ actor, body }, response) => {
-      response
-        .status(201)
-        .json(
-          await createGuardianLink(
-            context,
-            actor.organization,
-            parseInput(guardianLinkSchema, body),
-          ),
-        );
-    },
-  );
+  router.post(`${PATH}/guardian-links`, requireAdmin, async ({ actor, body }, response) => {
+    const input = parseInput(guardianLinkSchema, body);
+    response.status(201).json(await createGuardianLink(context, actor.organization, input));
+  });
 
-  router.delete(
-    '/organizations/:orgId/guardian-links/:id',
-    requireAdmin,
-    async ({ params }, response) => {
-      await revokeGuardianLink(context, params.orgId, params.id);
-      response.status(204).end();
-    },
-  );
+  router.delete(`${PATH}/guardian-links/:id`, requireAdmin, async ({ params }, response) => {
+    await revokeGuardianLink(context, params.orgId, params.id);
+    response.status(204).end();
+  });
 
-  router.get(
-    '/organizations/:orgId/riders/:id/links',
-    requireRole(context, DISPATCH_ROLES),
-    async ({ params }, response) => {
-      response.json(await listRiderLinks(context, params.orgId, params.id));
-    },
-  );
+  router.get(`${PATH}/riders/:id/links`, requireDispatch, async ({ params }, response) => {
+    response.json(await listRiderLinks(context, params.orgId, params.id));
+  });
 
-  router.delete(
-    '/organizations/:orgId/riders/:id/account',
-    requireAdmin,
-    async ({ params }, response) => {
-      await unlinkRiderAccount(context, params.orgId, params.id);
-      response.status(204).end();
-    },
-  );
+  router.delete(`${PATH}/riders/:id/account`, requireAdmin, async ({ params }, response) => {
+    await unlinkRiderAccount(context, params.orgId, params.id);
+    response.status(204).end();
+  });
 
   return router;
 }

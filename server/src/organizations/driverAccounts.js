@@ -8,15 +8,17 @@ export async function assertDriverHasNoAccount(database, orgId, driverId) {
     .select()
     .from(drivers)
     .where(and(eq(drivers.id, driverId), isRecordOf(drivers, orgId)));
-  if (!driver)
+  if (!driver) {
     throw createFieldError(404, 'not_found', 'driverId', 'This driver is not in your records.');
-  if (driver.userId)
+  }
+  if (driver.userId) {
     throw createFieldError(
       409,
       'driver_has_account',
       'driverId',
       `${driver.name} already has an account.`,
     );
+  }
 }
 
 /** Gives a user one driver record: `driverId` if it is still free, else their own or a new one. */
@@ -27,11 +29,12 @@ export async function connectDriverRecord(database, orgId, user, driverId) {
       .update(drivers)
       .set({ userId: user.id })
       .where(and(eq(drivers.id, driverId), isNull(drivers.userId), isRecordOf(drivers, orgId)));
-    if (rowCount > 0)
+    if (rowCount > 0) {
       await database
         .update(drivers)
         .set({ userId: null })
         .where(and(isOwnRecord, ne(drivers.id, driverId)));
+    }
   }
   if ((await database.$count(drivers, isOwnRecord)) > 0) return;
   const name = user.displayName || 'New driver';

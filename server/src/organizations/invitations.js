@@ -8,7 +8,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { hashToken } from '../access/sessions.js';
 import { invitations, memberships, users } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
-import { createFieldError, requireResource } from '../http/errors.js';
+import { createFieldError, createIdConflictError, requireResource } from '../http/errors.js';
 import { createSinglePage } from '../http/pagination.js';
 import { sendEmail } from '../http/sendEmail.js';
 import { generateCode } from './codes.js';
@@ -43,13 +43,14 @@ async function assertNotMember(database, orgId, { email, role }) {
         eq(memberships.status, 'active'),
       ),
     );
-  if (member)
+  if (member) {
     throw createFieldError(
       409,
       'already_member',
       'email',
       `This person is already ${ROLE_PHRASES[role]} here.`,
     );
+  }
 }
 
 /** Emails a new code, and only then stores it, so that a failed email leaves an earlier code valid. */
@@ -85,8 +86,17 @@ async function sendInvitation(
   return { ...serializeInvitation(invitation), invitationCode };
 }
 
+async function assertIdIsAvailable(database, orgId, { id, email, role }) {
+  const [invitation] = await database.select().from(invitations).where(eq(invitations.id, id));
+  if (!invitation) return;
+  const isRetry =
+    invitation.orgId === orgId && invitation.email === email && invitation.role === role;
+  if (!isRetry) throw createIdConflictError();
+}
+
 export async function createInvitation(context, actor, input) {
   const orgId = actor.organization.id;
+  if (input.id) await assertIdIsAvailable(context.database, orgId, input);
   const driverId = input.role === 'driver' ? input.driverId : null;
   // A driver can be invited again to connect their account to another driver record.
   if (driverId) await assertDriverHasNoAccount(context.database, orgId, driverId);

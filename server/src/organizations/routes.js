@@ -30,110 +30,66 @@ const creationSchema = organizationSchema.extend({ id: idSchema.optional() });
 const updateSchema = organizationSchema.partial();
 const memberQuerySchema = listQuerySchema.extend({ role: z.enum(ROLES).optional() });
 
+const PATH = '/organizations/:orgId';
+
 export function createOrganizationRouter(context) {
   const router = createRouter();
   const requireAdmin = requireRole(context, ADMIN_ROLES);
 
   router.post('/organizations', async ({ user, body }, response) => {
-    response
-      .status(201)
-      .json(await createOrganization(context, user, parseInput(creationSchema, body)));
+    const input = parseInput(creationSchema, body);
+    response.status(201).json(await createOrganization(context, user, input));
   });
 
-  router.get('/organizations/:orgId', requireRole(context, STAFF_ROLES), ({ actor }, response) => {
+  router.get(PATH, requireRole(context, STAFF_ROLES), ({ actor }, response) => {
     response.json(serializeOrganization(actor.organization, actor.role));
   });
 
-  router.patch('/organizations/:orgId', requireAdmin, async ({ actor, body }, response) => {
-    response.json(
-      await updateOrganization(context, actor.organization, parseInput(updateSchema, body)),
-    );
+  router.patch(PATH, requireAdmin, async ({ actor, body }, response) => {
+    const update = parseInput(updateSchema, body);
+    response.json(await updateOrganization(context, actor.organization, update));
   });
 
-  router.post(
-    '/organizations/:orgId/invite-code/rotate',
-    requireAdmin,
-    async ({ params }, response) => {
-      response.json(await rotateInviteCode(context, params.orgId));
-    },
-  );
+  router.post(`${PATH}/invite-code/rotate`, requireAdmin, async ({ params }, response) => {
+    response.json(await rotateInviteCode(context, params.orgId));
+  });
 
-  router.post(
-    '/organizations/:orgId/subscription/receipts',
-    requireAdmin,
-    async ({ actor, body }, response) => {
-      response.json(
-        await redeemReceipt(
-          context,
-          actor.organization,
-          parseInput(storeReceiptSchema, body).receipt,
-        ),
-      );
-    },
-  );
+  router.post(`${PATH}/subscription/receipts`, requireAdmin, async ({ actor, body }, response) => {
+    const { receipt } = parseInput(storeReceiptSchema, body);
+    response.json(await redeemReceipt(context, actor.organization, receipt));
+  });
 
-  router.get(
-    '/organizations/:orgId/memberships',
-    requireAdmin,
-    async ({ params, query }, response) => {
-      response.json(await listMembers(context, params.orgId, parseInput(memberQuerySchema, query)));
-    },
-  );
+  router.get(`${PATH}/memberships`, requireAdmin, async ({ params, query }, response) => {
+    response.json(await listMembers(context, params.orgId, parseInput(memberQuerySchema, query)));
+  });
 
-  router.patch(
-    '/organizations/:orgId/memberships/:id',
-    requireAdmin,
-    async ({ params, body }, response) => {
-      response.json(
-        await changeStaffRole(
-          context,
-          params.orgId,
-          params.id,
-          parseInput(staffRoleSchema, body).role,
-        ),
-      );
-    },
-  );
+  router.patch(`${PATH}/memberships/:id`, requireAdmin, async ({ params, body }, response) => {
+    const { role } = parseInput(staffRoleSchema, body);
+    response.json(await changeStaffRole(context, params.orgId, params.id, role));
+  });
 
-  router.delete(
-    '/organizations/:orgId/memberships/:id',
-    requireAdmin,
-    async ({ params }, response) => {
-      await deleteMembership(context, params.orgId, params.id);
-      response.status(204).end();
-    },
-  );
+  router.delete(`${PATH}/memberships/:id`, requireAdmin, async ({ params }, response) => {
+    await deleteMembership(context, params.orgId, params.id);
+    response.status(204).end();
+  });
 
-  router.get('/organizations/:orgId/invitations', requireAdmin, async ({ params }, response) => {
+  router.get(`${PATH}/invitations`, requireAdmin, async ({ params }, response) => {
     response.json(await listInvitations(context, params.orgId));
   });
 
-  router.post(
-    '/organizations/:orgId/invitations',
-    requireAdmin,
-    async ({ actor, body }, response) => {
-      response
-        .status(201)
-        .json(await createInvitation(context, actor, parseInput(invitationSchema, body)));
-    },
-  );
+  router.post(`${PATH}/invitations`, requireAdmin, async ({ actor, body }, response) => {
+    const input = parseInput(invitationSchema, body);
+    response.status(201).json(await createInvitation(context, actor, input));
+  });
 
-  router.post(
-    '/organizations/:orgId/invitations/:id/resend',
-    requireAdmin,
-    async ({ actor, params }, response) => {
-      response.json(await resendInvitation(context, actor, params.id));
-    },
-  );
+  router.post(`${PATH}/invitations/:id/resend`, requireAdmin, async (request, response) => {
+    response.json(await resendInvitation(context, request.actor, request.params.id));
+  });
 
-  router.delete(
-    '/organizations/:orgId/invitations/:id',
-    requireAdmin,
-    async ({ params }, response) => {
-      await revokeInvitation(context, params.orgId, params.id);
-      response.status(204).end();
-    },
-  );
+  router.delete(`${PATH}/invitations/:id`, requireAdmin, async ({ params }, response) => {
+    await revokeInvitation(context, params.orgId, params.id);
+    response.status(204).end();
+  });
 
   router.post('/invitations/accept', async ({ user, body, ip }, response) => {
     const { invitationCode } = parseInput(invitationAcceptanceSchema, body);

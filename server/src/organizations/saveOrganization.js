@@ -1,5 +1,5 @@
 import { INVITE_CODE_LENGTH } from '@ridebell/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { manifests, memberships, organizations } from '../db/schema/index.js';
 import { runInTransaction, runWithOrganizationLock } from '../db/transactions.js';
 import { createFieldError, createIdConflictError } from '../http/errors.js';
@@ -46,7 +46,8 @@ export function createOrganization(context, user, input) {
 export function updateOrganization(context, { id: orgId, timeZone }, update) {
   return runWithOrganizationLock(context, orgId, async ({ database }) => {
     const isTimeZoneChanged = update.timeZone && update.timeZone !== timeZone;
-    if (isTimeZoneChanged && (await database.$count(manifests, eq(manifests.orgId, orgId))) > 0) {
+    const isOwnManifest = and(eq(manifests.orgId, orgId), isNull(manifests.deletedAt));
+    if (isTimeZoneChanged && (await database.$count(manifests, isOwnManifest)) > 0) {
       throw createFieldError(
         422,
         'time_zone_fixed',

@@ -1,9 +1,15 @@
+import { canAcceptLinks } from '@ridebell/domain';
 import { and, eq } from 'drizzle-orm';
 import { notifications, organizations, storeTransactions } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
-import { HttpError } from '../http/errors.js';
+import { createFieldError, HttpError } from '../http/errors.js';
 import { discardPushes } from '../notifications/delivery/pushOutbox.js';
 import { sendChange } from '../realtime/changeChannel.js';
+
+export function assertAcceptsLinks(organization) {
+  if (canAcceptLinks(organization)) return;
+  throw createFieldError(403, 'provider_not_subscribed', 'inviteCode', 'Provider not subscribed');
+}
 
 /** Sets the state and tells every server process. Returns undefined for an unknown `orgId`. */
 export async function setSubscriptionState(database, orgId, subscriptionState) {

@@ -16,15 +16,26 @@ function listRemainingStops(manifest, riderId) {
 }
 
 function removeRider(manifest, riderId, options) {
-  if (manifest.kind === 'group')
+  if (manifest.kind === 'group') {
     return setGroupRiders(
       manifest,
       manifest.riders.filter((rider) => rider.id !== riderId),
     );
+  }
   const remainingStops = listRemainingStops(manifest, riderId);
-  if (remainingStops.length > 0 || !manifest.isPublished)
+  if (remainingStops.length > 0 || !manifest.isPublished) {
     return replaceStops(manifest, remainingStops, options);
+  }
   return { ...manifest, stops: [], status: 'cancelled', endedAt: options.now, closureId: null };
+}
+
+function removeRiderFromSchedule(schedule, riderId, now) {
+  const remainingStops = schedule.stops.filter((stop) => stop.riderId !== riderId);
+  return {
+    stops: remainingStops,
+    riderIds: schedule.riderIds.filter((id) => id !== riderId),
+    deletedAt: remainingStops.length === 0 ? now : null,
+  };
 }
 
 async function assertNotOnBoard(database, rider) {
@@ -32,12 +43,13 @@ async function assertNotOnBoard(database, rider) {
     stops,
     and(eq(stops.riderId, rider.id), eq(stops.state, 'onboard'), isNull(stops.deletedAt)),
   );
-  if (onboardCount > 0)
+  if (onboardCount > 0) {
     throw new HttpError(
       409,
       'record_in_use',
       `${rider.name} is on board. Check them out before deleting them.`,
     );
+  }
 }
 
 function createConfirmationError(rider, affectedManifests, organization) {
@@ -77,10 +89,9 @@ export async function prepareRiderDeletion(transaction, organization, rider, { i
     );
   }
   await commitPlanChanges(transaction, changes);
-  await updateRiderSchedules(database, rider, (schedule) => ({
-    stops: schedule.stops.filter((stop) => stop.riderId !== rider.id),
-    riderIds: schedule.riderIds.filter((riderId) => riderId !== rider.id),
-  }));
+  await updateRiderSchedules(database, rider, (schedule) =>
+    removeRiderFromSchedule(schedule, rider.id, now),
+  );
   await revokeRiderLinks(transaction, rider);
   return { riderUserId: null, formerPlaces: null };
 }

@@ -69,8 +69,9 @@ async function assertDeactivationAllowed(
   resourceType,
   { before, after },
 ) {
-  if (before?.active && !after.active)
+  if (before?.active && !after.active) {
     await assertUnassigned(transaction, organization, resourceType, before);
+  }
 }
 
 async function releaseResource(transaction, organization, resourceType, record) {

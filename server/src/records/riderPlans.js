@@ -1,4 +1,4 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
 import { schedules } from '../db/schema/index.js';
 import { CAN_STILL_RUN, carriesRider, isTodayOrLater } from '../manifests/manifestConditions.js';
@@ -20,7 +20,7 @@ export async function updateRiderSchedules(database, rider, getUpdate) {
   const riderSchedules = await database
     .select()
     .from(schedules)
-    .where(and(eq(schedules.orgId, rider.orgId), hasRider));
+    .where(and(eq(schedules.orgId, rider.orgId), isNull(schedules.deletedAt), hasRider));
   for (const schedule of riderSchedules) {
     await database
       .update(schedules)

@@ -34,8 +34,9 @@ async function assertClientExists(database, orgId, clientId) {
     clients,
     and(eq(clients.id, clientId), isRecordOf(clients, orgId)),
   );
-  if (clientCount === 0)
+  if (clientCount === 0) {
     throw createFieldError(404, 'not_found', 'clientId', 'This client is not in your records.');
+  }
 }
 
 async function assertExternalIdIsFree(database, orgId, externalId) {
@@ -43,13 +44,14 @@ async function assertExternalIdIsFree(database, orgId, externalId) {
     .select({ name: riders.name })
     .from(riders)
     .where(and(eq(riders.externalId, externalId), isRecordOf(riders, orgId)));
-  if (rider)
+  if (rider) {
     throw createFieldError(
       409,
       'external_id_taken',
       'externalId',
       `${rider.name} already has this ID.`,
     );
+  }
 }
 
 /** Recalculates the occupancy of a rider's manifests, and lists those that no longer fit their vehicle. */
@@ -83,10 +85,12 @@ export const riderRecordType = {
   async prepareSave(transaction, organization, change) {
     const { before, after } = change;
     const isNewValue = (field) => after[field] && after[field] !== before?.[field];
-    if (isNewValue('clientId'))
+    if (isNewValue('clientId')) {
       await assertClientExists(transaction.database, organization.id, after.clientId);
-    if (isNewValue('externalId'))
+    }
+    if (isNewValue('externalId')) {
       await assertExternalIdIsFree(transaction.database, organization.id, after.externalId);
+    }
     if (!before) return {};
     const [formerPlaces] = await findFormerPlaces(transaction, [change]);
     return { formerPlaces };

@@ -15,94 +15,56 @@ import { driverRecordType, vehicleRecordType } from './resourceRecords.js';
 import { riderRecordType } from './riderRecords.js';
 import { createRecord, deleteRecord, updateRecord } from './saveRecord.js';
 
+const PATH = '/organizations/:orgId';
+const RECORD_TYPES = [vehicleRecordType, driverRecordType, clientRecordType, riderRecordType];
+
 export function createRecordRouter(context) {
   const router = createRouter();
   const requireDispatch = requireRole(context, DISPATCH_ROLES);
 
-  for (const recordType of [
-    vehicleRecordType,
-    driverRecordType,
-    clientRecordType,
-    riderRecordType,
-  ]) {
+  for (const recordType of RECORD_TYPES) {
     const { name, schema, querySchema = listQuerySchema } = recordType;
-    const path = `/organizations/:orgId/${name}s`;
+    const listPath = `${PATH}/${name}s`;
     const creationSchema = schema.extend({ id: idSchema.optional() });
     const updateSchema = schema.partial();
 
-    router.get(path, requireDispatch, async ({ params, query }, response) => {
-      response.json(
-        await listRecords(
-          context.database,
-          recordType,
-          params.orgId,
-          parseInput(querySchema, query),
-        ),
-      );
+    router.get(listPath, requireDispatch, async ({ params, query }, response) => {
+      const pageQuery = parseInput(querySchema, query);
+      response.json(await listRecords(context.database, recordType, params.orgId, pageQuery));
     });
 
-    router.post(path, requireDispatch, async ({ actor, body }, response) => {
-      response
-        .status(201)
-        .json(
-          await createRecord(
-            context,
-            recordType,
-            actor.organization,
-            parseInput(creationSchema, body),
-          ),
-        );
+    router.post(listPath, requireDispatch, async ({ actor, body }, response) => {
+      const input = parseInput(creationSchema, body);
+      response.status(201).json(await createRecord(context, recordType, actor.organization, input));
     });
 
-    router.get(`${path}/:id`, requireDispatch, async ({ params }, response) => {
+    router.get(`${listPath}/:id`, requireDispatch, async ({ params }, response) => {
       response.json(await getRecord(context.database, recordType, params.orgId, params.id));
     });
 
-    router.patch(`${path}/:id`, requireDispatch, async ({ actor, params, body }, response) => {
-      response.json(
-        await updateRecord(
-          context,
-          recordType,
-          actor.organization,
-          params.id,
-          parseInput(updateSchema, body),
-        ),
-      );
+    router.patch(`${listPath}/:id`, requireDispatch, async ({ actor, params, body }, response) => {
+      const update = parseInput(updateSchema, body);
+      response.json(await updateRecord(context, recordType, actor.organization, params.id, update));
     });
 
-    router.delete(`${path}/:id`, requireDispatch, async (request, response) => {
+    router.delete(`${listPath}/:id`, requireDispatch, async (request, response) => {
+      const { actor, params } = request;
       const isConfirmed = parseQueryFlag(request, 'confirm');
-      await deleteRecord(context, recordType, request.actor.organization, request.params.id, {
-        isConfirmed,
-      });
+      await deleteRecord(context, recordType, actor.organization, params.id, { isConfirmed });
       response.status(204).end();
     });
   }
 
-  router.post(
-    '/organizations/:orgId/riders/:id/address-change',
-    requireDispatch,
-    async ({ actor, params, body }, response) => {
-      response.json(
-        await decideAddressChange(
-          context,
-          actor.organization,
-          params.id,
-          parseInput(addressChangeDecisionSchema, body),
-        ),
-      );
-    },
-  );
+  router.post(`${PATH}/riders/:id/address-change`, requireDispatch, async (request, response) => {
+    const { actor, params, body } = request;
+    const decision = parseInput(addressChangeDecisionSchema, body);
+    response.json(await decideAddressChange(context, actor.organization, params.id, decision));
+  });
 
-  router.get(
-    '/organizations/:orgId/places',
-    requireDispatch,
-    async ({ actor, query }, response) => {
-      response.json(
-        await listPlaces(context, actor.organization, parseInput(listQuerySchema, query)),
-      );
-    },
-  );
+  router.get(`${PATH}/places`, requireDispatch, async ({ actor, query }, response) => {
+    const pageQuery = parseInput(listQuerySchema, query);
+    response.json(await listPlaces(context, actor.organization, pageQuery));
+  });
 
   return router;
 }

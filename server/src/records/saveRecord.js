@@ -20,8 +20,9 @@ export function createRecord(context, recordType, organization, input) {
       ? await database.select().from(table).where(eq(table.id, input.id))
       : [];
     if (existingRecord) {
-      if (existingRecord.orgId !== organization.id || existingRecord.deletedAt)
+      if (existingRecord.orgId !== organization.id || existingRecord.deletedAt) {
         throw createIdConflictError();
+      }
       return getRecord(database, recordType, organization.id, input.id);
     }
     const extraFields = await prepareSave?.(transaction, organization, {
