@@ -6,6 +6,7 @@ import {
   calculateDistanceMeters,
   getSecondsBetween,
   groupConsecutiveStops,
+  isOpenStop,
   ROAD_DISTANCE_FACTOR,
 } from '@ridebell/domain';
 
@@ -20,7 +21,13 @@ function listVisits(manifest, { delay }) {
   return groupConsecutiveStops(manifest.stops).map((stops, index) => {
     const [{ place, type, scheduledAt }] = stops;
     const arrivalAt = addMinutes(scheduledAt, delay && index > 0 ? delay.minutes : 0);
-    return { stops, place, type, arrivalAt, departureAt: addMinutes(arrivalAt, DWELL_MINUTES) };
+    return {
+      openStops: stops.filter(isOpenStop),
+      place,
+      type,
+      arrivalAt,
+      departureAt: addMinutes(arrivalAt, DWELL_MINUTES),
+    };
   });
 }
 
@@ -29,9 +36,13 @@ function listStopEvents(visits, { noShowRiderName }) {
     if (type === 'dropoff') return 'check_out';
     return rider.name === noShowRiderName ? 'no_show' : 'check_in';
   }
-  return visits.flatMap(({ stops, arrivalAt, departureAt }) => [
-    ...stops.map((stop) => ({ kind: 'arrive', stopId: stop.id, at: arrivalAt })),
-    ...stops.map((stop) => ({ kind: getDepartureKind(stop), stopId: stop.id, at: departureAt })),
+  return visits.flatMap(({ openStops, arrivalAt, departureAt }) => [
+    ...openStops.map((stop) => ({ kind: 'arrive', stopId: stop.id, at: arrivalAt })),
+    ...openStops.map((stop) => ({
+      kind: getDepartureKind(stop),
+      stopId: stop.id,
+      at: departureAt,
+    })),
   ]);
 }
 

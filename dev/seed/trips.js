@@ -13,9 +13,13 @@ import { buildTripPlan } from './tripPlans.js';
 
 const FRIDAY = 5;
 
+export function truncateToMinute(instant) {
+  return `${instant.slice(0, 16)}:00.000Z`;
+}
+
 /** Returns the time of the first stop of one of `todayTrips`. */
 export function calculateFirstStopAt({ organization: { timeZone } }, trip, now) {
-  const firstStopAt = addMinutes(`${now.slice(0, 16)}:00Z`, trip.startMinutes);
+  const firstStopAt = addMinutes(truncateToMinute(now), trip.startMinutes);
   if (!trip.isKeptToday) return firstStopAt;
 
   // A manifest is listed today if its first or its last stop is today.
@@ -28,18 +32,24 @@ export function calculateFirstStopAt({ organization: { timeZone } }, trip, now) 
   return firstStopAt > latestAt ? latestAt : firstStopAt;
 }
 
+/** Throws on a refusal, with the API's `{ code, message }` as the error's `cause`. */
+async function postManifest({ scriptedDispatcher: { api }, path }, input) {
+  const { status, body } = await api.sendRequest('POST', `${path}/manifests`, input);
+  if (status === 201) return body;
+  throw new Error(`Cannot add the manifest "${input.name}": ${body.message}`, { cause: body });
+}
+
 /** Adds the manifest of `trip`. A repeated `idempotencyKey` returns the existing manifest. */
 export async function addTrip(provider, trip, { firstStopAt, idempotencyKey }) {
-  const { scriptedDispatcher, path } = provider;
   const input = buildManifestInput(provider, {
     ...buildTripPlan(trip, firstStopAt),
     id: getSeedId('manifest', trip.name, idempotencyKey),
     status: trip.status ?? 'scheduled',
   });
-  const manifest = await scriptedDispatcher.api.post(`${path}/manifests`, input);
+  const manifest = await postManifest(provider, input);
   if (!trip.cancellationNote || manifest.status !== 'scheduled') return manifest;
   const cancellation = { kind: 'cancel_manifest', note: trip.cancellationNote };
-  return (await sendEvent(scriptedDispatcher, manifest, cancellation)).manifest;
+  return (await sendEvent(provider.scriptedDispatcher, manifest, cancellation)).manifest;
 }
 
 /** Adds one of `todayTrips` around `now`, at most once per date. */

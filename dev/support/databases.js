@@ -34,6 +34,17 @@ export async function runMaintenanceQuery(databaseUrl, statement, values) {
   }
 }
 
+export async function createDatabaseIfMissing(databaseUrl) {
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const { rowCount } = await runMaintenanceQuery(
+    databaseUrl,
+    'select from pg_database where datname = $1',
+    [name],
+  );
+  if (rowCount === 0)
+    await runMaintenanceQuery(databaseUrl, `create database ${escapeIdentifier(name)}`);
+}
+
 /** Creates an empty database on the development database's server. Returns `{ url, dropDatabase }`. */
 export async function createTemporaryDatabase() {
   const devDatabaseUrl = getDevDatabaseUrl();
