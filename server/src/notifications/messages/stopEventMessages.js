@@ -12,11 +12,17 @@ function formatCorrection({ manifest, stop, undoneEvent, organization, now }) {
   const time = formatTime(undoneEvent.at, organization);
   const pickupTime = formatTimeWithDate(stop.scheduledAt, organization, now);
   return {
-    arrive: `${vehicle} had not arrived for ${name} at ${time}.`,
+    arrive:
+      stop.type === 'pickup'
+        ? `${vehicle} had not arrived for ${name} at ${time}.`
+        : `${vehicle} had not reached ${formatPlace(stop.place)} with ${name} at ${time}.`,
     check_in: `${name} did not get on ${vehicle} at ${time}.`,
     check_out: `${name} did not get off at ${time} and is still on ${vehicle}.`,
     no_show: `${name} was marked as not at the stop at ${time} by mistake.`,
-    cancel_stop: `${name}'s pickup at ${pickupTime} is back on.`,
+    cancel_stop:
+      manifest.status === 'cancelled'
+        ? `${name} is no longer marked as not riding at ${pickupTime}, but the whole trip is cancelled.`
+        : `${name}'s pickup at ${pickupTime} is back on.`,
   }[undoneEvent.kind];
 }
 
