@@ -5,6 +5,7 @@ import {
   buildManifestInput,
   buildRideStops,
   createProvider,
+  sendEvent,
 } from '@ridebell/dev/fixtures/index.js';
 import { convertToScheduleStops } from '@ridebell/domain';
 import { getInstant } from './testServer.js';
@@ -126,7 +127,7 @@ export async function listScheduleManifests(fleet, schedule) {
 
 /** Lists one field of each of a schedule's manifests, by date. */
 export async function listScheduleValues(fleet, schedule, field) {
-  return (await listScheduleManifests(fleet, schedule)).map((manifest) => manifest[field]);
+  return listValues(await listScheduleManifests(fleet, schedule), field);
 }
 
 /** Returns a schedule's manifest on `date`, with its stops. */
@@ -134,4 +135,25 @@ export async function getScheduleManifest(fleet, schedule, date) {
   const summaries = await listScheduleManifests(fleet, schedule);
   const summary = summaries.find((manifest) => manifest.date === date);
   return getManifest(fleet, summary);
+}
+
+/** Cancels the ride that starts with a manifest's first stop, as dispatch. */
+export function cancelFirstRide(fleet, manifest) {
+  return sendEvent(fleet.admin, manifest, { kind: 'cancel_stop', stopId: manifest.stops[0].id });
+}
+
+export function startManifest(fleet, manifest) {
+  return sendEvent(fleet.admin, manifest, { kind: 'start_manifest' });
+}
+
+export function cancelManifest(fleet, manifest) {
+  return sendEvent(fleet.admin, manifest, { kind: 'cancel_manifest' });
+}
+
+export function addAbsence(fleet, rider, date) {
+  return fleet.api.post(`/riders/${rider.id}/absences`, { startDate: date, endDate: date });
+}
+
+export function listValues(items, field) {
+  return items.map((item) => item[field]);
 }

@@ -5,6 +5,7 @@ import {
   formatManifestName,
   listDistinct,
   listManifestErrors,
+  RESERVING_STATUSES,
   summarizeManifest,
 } from '@ridebell/domain';
 import { and, not, or } from 'drizzle-orm';
@@ -15,36 +16,45 @@ import { IS_RESERVING, overlapsPeriod } from './manifestConditions.js';
 
 const MAX_NAMED_MANIFESTS = 3;
 
+/** The part of a manifest summary that the overlap rules read. */
+export const RESERVATION_COLUMNS = {
+  id: manifests.id,
+  name: manifests.name,
+  date: manifests.date,
+  status: manifests.status,
+  driverId: manifests.driverId,
+  vehicleId: manifests.vehicleId,
+  spanStart: manifests.spanStart,
+  spanEnd: manifests.spanEnd,
+  firstStopAt: manifests.firstStopAt,
+  lastStopAt: manifests.lastStopAt,
+};
+
 async function loadOverlapCandidates(database, checkedManifests) {
-  const listValues = (getValue) => listDistinct(checkedManifests.map(getValue)).sort();
-  const spanStarts = listValues((manifest) => calculateSpan(manifest).spanStart);
-  const spanEnds = listValues((manifest) => calculateSpan(manifest).spanEnd);
-  if (spanStarts.length === 0) return [];
+  const reservations = checkedManifests.map((manifest) => ({
+    ...manifest,
+    ...calculateSpan(manifest),
+  }));
+  const listValues = (field) =>
+    listDistinct(reservations.map((manifest) => manifest[field])).sort();
+  const [firstSpanStart] = listValues('spanStart');
+  if (!firstSpanStart) return [];
+  const sharesResource = or(
+    isAnyOf(manifests.driverId, listValues('driverId')),
+    isAnyOf(manifests.vehicleId, listValues('vehicleId')),
+  );
   return database
-    .select()
+    .select(RESERVATION_COLUMNS)
     .from(manifests)
     .where(
       and(
         IS_RESERVING,
-        overlapsPeriod(spanStarts[0], spanEnds.at(-1)),
-        or(
-          isAnyOf(
-            manifests.driverId,
-            listValues((manifest) => manifest.driverId),
-          ),
-          isAnyOf(
-            manifests.vehicleId,
-            listValues((manifest) => manifest.vehicleId),
-          ),
-        ),
-        not(
-          isAnyOf(
-            manifests.id,
-            listValues((manifest) => manifest.id),
-          ),
-        ),
+        overlapsPeriod(firstSpanStart, listValues('spanEnd').at(-1)),
+        sharesResource,
+        not(isAnyOf(manifests.id, listValues('id'))),
       ),
-    );
+    )
+    .orderBy(manifests.spanStart);
 }
 
 /**
@@ -75,22 +85,23 @@ export function formatManifestList(namedManifests, organization) {
 }
 
 /**
- * Refuses the first of `checkedManifests`, drafts aside, that has an error. `isRelevantError` keeps
- * an unrelated problem, such as a rider's new wheelchair, from blocking an urgent change.
+ * Refuses the first of `changes`, drafts aside, whose manifest has an error. `isRelevantError(error,
+ * change)` keeps an unrelated problem, such as a rider's new wheelchair, from blocking an urgent change.
  */
-export async function assertValidManifests(
+export async function assertValidChanges(
   database,
   organization,
-  checkedManifests,
+  changes,
   isRelevantError = () => true,
 ) {
-  const publishedManifests = checkedManifests.filter((manifest) => manifest.isPublished);
-  const errorLists = await checkManifests(database, organization, publishedManifests);
-  for (const [index, manifest] of publishedManifests.entries()) {
-    const errors = errorLists[index].filter(isRelevantError);
+  const reservingChanges = changes.filter(({ after }) => RESERVING_STATUSES.includes(after.status));
+  const editedManifests = reservingChanges.map((change) => change.after);
+  const errorLists = await checkManifests(database, organization, editedManifests);
+  for (const [index, change] of reservingChanges.entries()) {
+    const errors = errorLists[index].filter((error) => isRelevantError(error, change));
     if (errors.length === 0) continue;
     const messagePrefix =
-      checkedManifests.length > 1 ? `${formatManifestList([manifest], organization)}: ` : '';
+      changes.length > 1 ? `${formatManifestList([change.after], organization)}: ` : '';
     throw createRuleError(errors, messagePrefix);
   }
 }

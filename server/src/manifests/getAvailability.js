@@ -3,24 +3,12 @@ import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
 import { MANIFEST_DRIVER_COLUMNS, MANIFEST_VEHICLE_COLUMNS } from '../db/manifestQueries.js';
 import { isAnyOf } from '../db/queryHelpers.js';
 import { drivers, manifests, vehicles } from '../db/schema/index.js';
+import { RESERVATION_COLUMNS } from './checkManifests.js';
 import { IS_RESERVING } from './manifestConditions.js';
 import { listRiderBookings } from './riderBookings.js';
 
 const DRIVER_COLUMNS = { ...MANIFEST_DRIVER_COLUMNS, userId: drivers.userId };
 const VEHICLE_COLUMNS = { ...MANIFEST_VEHICLE_COLUMNS, plate: vehicles.plate };
-
-const SUMMARY_COLUMNS = {
-  id: manifests.id,
-  name: manifests.name,
-  date: manifests.date,
-  status: manifests.status,
-  driverId: manifests.driverId,
-  vehicleId: manifests.vehicleId,
-  spanStart: manifests.spanStart,
-  spanEnd: manifests.spanEnd,
-  firstStopAt: manifests.firstStopAt,
-  lastStopAt: manifests.lastStopAt,
-};
 
 function listActiveRecords(database, orgId, table, columns) {
   return database
@@ -63,7 +51,7 @@ async function loadConflicts(database, { spans, date }, condition) {
   ]);
   const firstConflictIds = [...busyDrivers, ...busyVehicles].map((row) => row.firstConflictId);
   const summaries = await database
-    .select(SUMMARY_COLUMNS)
+    .select(RESERVATION_COLUMNS)
     .from(manifests)
     .where(and(condition, or(eq(manifests.date, date), isAnyOf(manifests.id, firstConflictIds))));
   const conflicts = findResourceConflicts(summaries, { spans, date });

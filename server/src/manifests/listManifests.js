@@ -1,14 +1,15 @@
-import { idSchema, instantSchema, sortBy } from '@ridebell/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { dateSchema, idSchema, instantSchema } from '@ridebell/domain';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { serializeManifestSummary, serializeStaffManifest } from '../access/manifestViews.js';
 import { loadManifests, selectManifestSummaries } from '../db/manifestQueries.js';
 import { drivers, manifests, organizations } from '../db/schema/index.js';
 import { createSinglePage, definePagination } from '../http/pagination.js';
-import { isInDateRange } from './manifestConditions.js';
+import { IS_LISTED, isInDateRange } from './manifestConditions.js';
 
-// A draft without stops has no first stop, and comes last.
 const fetchManifestPage = definePagination([
+  { column: manifests.date, schema: dateSchema, getValue: (row) => row.date },
+  // A manifest without stops has no first stop, and comes last on its date.
   {
     column: sql`coalesce(${manifests.firstStopAt}, 'infinity')`,
     schema: z.literal('infinity').or(instantSchema),
@@ -21,7 +22,7 @@ const fetchManifestPage = definePagination([
 export async function listManifestSummaries(database, condition, pageQuery) {
   const { items, nextCursor } = await fetchManifestPage(
     selectManifestSummaries(database),
-    condition,
+    and(condition, IS_LISTED),
     pageQuery,
   );
   return { items: items.map(serializeManifestSummary), nextCursor };
@@ -44,23 +45,16 @@ export async function listDriverManifests({ database, clock }, userId, query) {
     .from(drivers)
     .innerJoin(organizations, eq(organizations.id, drivers.orgId))
     .where(eq(drivers.userId, userId));
-  const summaries = [];
-  for (const { driverId, organization } of driverRows) {
-    const condition = and(
-      eq(manifests.driverId, driverId),
-      manifests.isPublished,
-      isInDateRange(query, organization, clock.now()),
-    );
-    summaries.push(...(await selectManifestSummaries(database).where(condition)));
-  }
-  if (query.include !== 'stops') {
-    return createSinglePage(
-      sortBy(summaries, (summary) => summary.firstStopAt).map(serializeManifestSummary),
-    );
-  }
-  const driverManifests = await loadManifests(
-    database,
-    summaries.map((summary) => summary.id),
+  if (driverRows.length === 0) return createSinglePage([]);
+
+  const driverConditions = driverRows.map(({ driverId, organization }) =>
+    and(eq(manifests.driverId, driverId), isInDateRange(query, organization, clock.now())),
   );
-  return createSinglePage(driverManifests.map(serializeStaffManifest));
+  const condition = and(manifests.isPublished, or(...driverConditions));
+  const page = await listManifestSummaries(database, condition, query);
+  if (query.include !== 'stops') return page;
+
+  const manifestIds = page.items.map((summary) => summary.id);
+  const driverManifests = await loadManifests(database, manifestIds);
+  return { ...page, items: driverManifests.map(serializeStaffManifest) };
 }

@@ -14,6 +14,12 @@ export const CAN_STILL_RUN = or(
   isNotNull(manifests.closureId),
 );
 
+/** Leaves out removed manifests, and the unpublished ones of a closure date. */
+export const IS_LISTED = and(
+  isNull(manifests.deletedAt),
+  or(manifests.isPublished, isNull(manifests.closureId)),
+);
+
 export function overlapsPeriod(startAt, endAt) {
   return sql`tstzrange(${manifests.spanStart}, ${manifests.spanEnd}) && tstzrange(${startAt}, ${endAt})`;
 }
@@ -37,12 +43,9 @@ export function isInDateRange({ date, endDate }, { timeZone }, now) {
   const lastDate = endDate ?? firstDate;
   const isDatedInRange = between(manifests.date, firstDate, lastDate);
   const includesToday = firstDate <= today && today <= lastDate;
-  return and(
-    isNull(manifests.deletedAt),
-    includesToday
-      ? or(isDatedInRange, manifests.isActive, continuesIntoDate(today, timeZone))
-      : isDatedInRange,
-  );
+  return includesToday
+    ? or(isDatedInRange, manifests.isActive, continuesIntoDate(today, timeZone))
+    : isDatedInRange;
 }
 
 export function listsAnyGroupRider(riderIds) {

@@ -35,7 +35,7 @@ export async function loadResource(database, orgId, resourceType, id) {
   return row.record;
 }
 
-async function loadRiderRows(database, orgId, riderIds) {
+async function loadRiderRows(database, orgId, riderIds, field) {
   const rows = await database
     .select({
       id: riders.id,
@@ -46,7 +46,7 @@ async function loadRiderRows(database, orgId, riderIds) {
     .from(riders)
     .where(and(isAnyOf(riders.id, riderIds), eq(riders.orgId, orgId)));
   const rowById = indexById(rows);
-  for (const riderId of riderIds) assertRecordExists(rowById.get(riderId), 'rider', 'stops');
+  for (const riderId of riderIds) assertRecordExists(rowById.get(riderId), 'rider', field);
   return rowById;
 }
 
@@ -55,7 +55,7 @@ export async function attachRiders(database, orgId, input) {
   const isGroup = input.kind === 'group';
   const riderIds = isGroup ? input.riderIds : [];
   const allRiderIds = listDistinct([...riderIds, ...input.stops.map((stop) => stop.riderId)]);
-  const rowById = await loadRiderRows(database, orgId, allRiderIds);
+  const rowById = await loadRiderRows(database, orgId, allRiderIds, isGroup ? 'riderIds' : 'stops');
   return {
     ...input,
     passengerCount: isGroup ? input.passengerCount : null,

@@ -4,13 +4,17 @@ import { lockAndLoadManifests } from '../db/manifestQueries.js';
 import { manifests } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { HttpError } from '../http/errors.js';
-import { assertValidManifests } from './checkManifests.js';
+import { assertValidChanges } from './checkManifests.js';
 import { isEffectiveChange } from './commitChanges.js';
 import { createClosedManifestError, lockSelectedManifests } from './editableManifests.js';
 import { CAN_STILL_RUN } from './manifestConditions.js';
 import { assignResources } from './manifestPlan.js';
 import { loadResource } from './planRecords.js';
 import { commitSingleDateEdits } from './scheduleExceptions.js';
+
+function isErrorAtChangedField({ field }, { before, after }) {
+  return before[field] !== after[field];
+}
 
 async function applyAssignment(
   transaction,
@@ -26,12 +30,7 @@ async function applyAssignment(
   const changes = assignedManifests
     .map((before) => ({ before, after: assignResources(before, resources) }))
     .filter(isEffectiveChange);
-  const runningManifests = changes
-    .map((change) => change.after)
-    .filter((manifest) => !isEndedManifest(manifest));
-  const isAtChangedField = ({ field }) =>
-    changes.some(({ before, after }) => before[field] !== after[field]);
-  await assertValidManifests(database, organization, runningManifests, isAtChangedField);
+  await assertValidChanges(database, organization, changes, isErrorAtChangedField);
   return commitSingleDateEdits(transaction, changes);
 }
 
@@ -66,9 +65,17 @@ export function substituteResource(context, { organization }, substitution) {
         CAN_STILL_RUN,
       ),
     );
-    if (assignedManifests.length === 0) {
+    if (assignedManifests.every(isEndedManifest)) {
       throw new HttpError(422, 'no_manifests', `This ${resourceType} has no trips on those dates.`);
     }
-    return applyAssignment(transaction, organization, assignedManifests, { [field]: substituteId });
+    const assignment = { [field]: substituteId };
+    const reassignedManifests = await applyAssignment(
+      transaction,
+      organization,
+      assignedManifests,
+      assignment,
+    );
+    // Those on a closure date get the substitute too, but are not trips to report.
+    return reassignedManifests.filter((manifest) => !isEndedManifest(manifest));
   });
 }

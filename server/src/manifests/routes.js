@@ -6,6 +6,7 @@ import {
   DISPATCH_ROLES,
   getDaysBetween,
   idSchema,
+  LIMITS,
   listQuerySchema,
   MANIFEST_STATUSES,
   manifestInputSchema,
@@ -36,6 +37,7 @@ import { loadManifestWarnings } from './riderBookings.js';
 import { createManifest, updateManifest } from './saveManifest.js';
 import { shiftManifests } from './shiftManifests.js';
 
+const MANIFESTS_PATH = '/organizations/:orgId/manifests';
 const MAX_DRIVER_RANGE_DAYS = 31;
 
 const dateRangeQuerySchema = listQuerySchema.extend({
@@ -79,13 +81,8 @@ export function createManifestRouter(context) {
   }
 
   router.get('/me/manifests', async (request, response) => {
-    response.json(
-      await listDriverManifests(
-        context,
-        request.user.id,
-        parseInput(driverQuerySchema, request.query),
-      ),
-    );
+    const query = parseInput(driverQuerySchema, { limit: LIMITS.pageSize, ...request.query });
+    response.json(await listDriverManifests(context, request.user.id, query));
   });
 
   router.get('/manifests/:id', async (request, response) => {
@@ -99,83 +96,43 @@ export function createManifestRouter(context) {
     );
   });
 
-  router.put(
-    '/manifests/:id',
-    requireManifestDispatch,
-    async ({ actor, params, body }, response) => {
-      const manifest = await updateManifest(
-        context,
-        actor,
-        params.id,
-        parseInput(manifestUpdateSchema, body),
-      );
-      response.json(await serializeWithWarnings(manifest, actor));
-    },
-  );
+  router.put('/manifests/:id', requireManifestDispatch, async (request, response) => {
+    const input = parseInput(manifestUpdateSchema, request.body);
+    const manifest = await updateManifest(context, request.actor, request.params.id, input);
+    response.json(await serializeWithWarnings(manifest, request.actor));
+  });
 
-  router.delete('/manifests/:id', requireManifestDispatch, async ({ actor, params }, response) => {
-    await deleteDraft(context, actor, params.id);
+  router.delete('/manifests/:id', requireManifestDispatch, async (request, response) => {
+    await deleteDraft(context, request.actor, request.params.id);
     response.status(204).end();
   });
 
-  router.put(
-    '/manifests/:id/assignment',
-    requireManifestDispatch,
-    async ({ actor, params, body }, response) => {
-      const manifest = await reassignManifest(
-        context,
-        actor,
-        params.id,
-        parseInput(assignmentSchema, body),
-      );
-      response.json(await serializeWithWarnings(manifest, actor));
-    },
-  );
+  router.put('/manifests/:id/assignment', requireManifestDispatch, async (request, response) => {
+    const assignment = parseInput(assignmentSchema, request.body);
+    const manifest = await reassignManifest(context, request.actor, request.params.id, assignment);
+    response.json(await serializeWithWarnings(manifest, request.actor));
+  });
 
-  router.get(
-    '/organizations/:orgId/manifests',
-    requireDispatch,
-    async ({ actor, query }, response) => {
-      response.json(
-        await listOrganizationManifests(
-          context,
-          actor.organization,
-          parseInput(organizationQuerySchema, query),
-        ),
-      );
-    },
-  );
+  router.get(MANIFESTS_PATH, requireDispatch, async (request, response) => {
+    const query = parseInput(organizationQuerySchema, request.query);
+    response.json(await listOrganizationManifests(context, request.actor.organization, query));
+  });
 
-  router.post(
-    '/organizations/:orgId/manifests',
-    requireDispatch,
-    async ({ actor, body }, response) => {
-      const manifest = await createManifest(context, actor, parseInput(manifestInputSchema, body));
-      response.status(201).json(await serializeWithWarnings(manifest, actor));
-    },
-  );
+  router.post(MANIFESTS_PATH, requireDispatch, async ({ actor, body }, response) => {
+    const manifest = await createManifest(context, actor, parseInput(manifestInputSchema, body));
+    response.status(201).json(await serializeWithWarnings(manifest, actor));
+  });
 
-  router.post(
-    '/organizations/:orgId/manifests/shift',
-    requireDispatch,
-    async ({ actor, body }, response) => {
-      const manifests = await shiftManifests(context, actor, parseInput(bulkShiftSchema, body));
-      response.json(createSinglePage(manifests.map(serializeManifestSummary)));
-    },
-  );
+  router.post(`${MANIFESTS_PATH}/shift`, requireDispatch, async ({ actor, body }, response) => {
+    const manifests = await shiftManifests(context, actor, parseInput(bulkShiftSchema, body));
+    response.json(createSinglePage(manifests.map(serializeManifestSummary)));
+  });
 
-  router.post(
-    '/organizations/:orgId/manifests/substitute',
-    requireDispatch,
-    async ({ actor, body }, response) => {
-      const manifests = await substituteResource(
-        context,
-        actor,
-        parseInput(substitutionSchema, body),
-      );
-      response.json(createSinglePage(manifests.map(serializeManifestSummary)));
-    },
-  );
+  router.post(`${MANIFESTS_PATH}/substitute`, requireDispatch, async (request, response) => {
+    const substitution = parseInput(substitutionSchema, request.body);
+    const manifests = await substituteResource(context, request.actor, substitution);
+    response.json(createSinglePage(manifests.map(serializeManifestSummary)));
+  });
 
   router.post('/organizations/:orgId/availability', requireDispatch, async (request, response) => {
     const query = parseInput(availabilityQuerySchema, request.body);

@@ -1,48 +1,39 @@
 import { randomUUID } from 'node:crypto';
-import { listDistinct } from '@ridebell/domain';
+import { listDistinct, matchStops } from '@ridebell/domain';
 import { loadManifest } from '../db/manifestQueries.js';
 import { isAnyOf } from '../db/queryHelpers.js';
 import { stops } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { assertCurrentVersion, createIdConflictError } from '../http/errors.js';
 import { applyAbsencesToEdits } from './absenceCancellations.js';
-import { assertValidManifests } from './checkManifests.js';
+import { assertValidChanges } from './checkManifests.js';
 import { assertUnstarted, lockSelectedManifests } from './editableManifests.js';
 import { applyPlan, createEmptyManifest, setPlanStatus } from './manifestPlan.js';
 import { loadPlan } from './planRecords.js';
 import { commitSingleDateEdits } from './scheduleExceptions.js';
 
-/** Drops each client-chosen stop id that is repeated, or that names a different stored stop. */
-async function dropConflictingStopIds(database, manifestId, inputStops) {
+/**
+ * Gives each input stop the id of the stop that it continues. A new stop keeps a client-generated
+ * id only if no other stop has it, so an input can never overwrite another manifest's stop.
+ */
+async function assignStopIds(database, previousStops, inputStops) {
+  const matches = matchStops(previousStops, inputStops);
+  const newStops = inputStops.filter((_, index) => !matches[index]);
+  const availableIds = new Set(listDistinct(newStops.map((stop) => stop.id)));
   const storedStops = await database
-    .select({
-      id: stops.id,
-      manifestId: stops.manifestId,
-      riderId: stops.riderId,
-      type: stops.type,
-      deletedAt: stops.deletedAt,
-    })
+    .select({ id: stops.id })
     .from(stops)
-    .where(isAnyOf(stops.id, listDistinct(inputStops.map((stop) => stop.id))));
-  const isDifferentStop = (storedStop, stop) =>
-    storedStop.manifestId !== manifestId ||
-    storedStop.riderId !== stop.riderId ||
-    storedStop.type !== stop.type ||
-    storedStop.deletedAt !== null;
-  return inputStops.map((stop, index) => {
-    const isRepeated = inputStops.findIndex(({ id }) => id === stop.id) < index;
-    const isTaken = storedStops.some(
-      (storedStop) => storedStop.id === stop.id && isDifferentStop(storedStop, stop),
-    );
-    return isRepeated || isTaken ? { ...stop, id: undefined } : stop;
-  });
+    .where(isAnyOf(stops.id, [...availableIds]));
+  for (const { id } of storedStops) availableIds.delete(id);
+  const takeId = (id) => (availableIds.delete(id) ? id : randomUUID());
+  return inputStops.map((stop, index) => ({ ...stop, id: matches[index]?.id ?? takeId(stop.id) }));
 }
 
 async function saveInput(transaction, actor, before, input) {
   const { database, now } = transaction;
   const { organization } = actor;
   const base = before ?? createEmptyManifest(organization.id, { id: input.id ?? randomUUID() });
-  const inputStops = await dropConflictingStopIds(database, base.id, input.stops);
+  const inputStops = await assignStopIds(database, base.stops, input.stops);
   const plan = await loadPlan(database, organization.id, { ...input, stops: inputStops });
   const after = applyPlan(setPlanStatus({ ...base, date: input.date }, input.status), plan, {
     timeZone: organization.timeZone,
@@ -50,7 +41,7 @@ async function saveInput(transaction, actor, before, input) {
   });
 
   const [change] = await applyAbsencesToEdits(transaction, actor, [{ before, after }]);
-  await assertValidManifests(database, organization, [change.after]);
+  await assertValidChanges(database, organization, [change]);
   const [manifest] = await commitSingleDateEdits(transaction, [change]);
   return manifest;
 }

@@ -1,11 +1,16 @@
-import { shiftStops } from '@ridebell/domain';
+import { findNewCapacityError, shiftStops } from '@ridebell/domain';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { assertCurrentVersion } from '../http/errors.js';
 import { applyAbsencesToEdits } from './absenceCancellations.js';
-import { assertValidManifests } from './checkManifests.js';
+import { assertValidChanges } from './checkManifests.js';
 import { assertUnstarted, lockSelectedManifests } from './editableManifests.js';
 import { replaceStops } from './manifestPlan.js';
 import { commitSingleDateEdits } from './scheduleExceptions.js';
+
+// A shift to another date can restore a ride that an absence had cancelled, which takes a seat.
+function isCausedByShift({ code }, { before, after }) {
+  return code === 'overlap' || code === findNewCapacityError(before, after)?.code;
+}
 
 /** Moves every stop of the selected manifests by `minutes`, on all of them or on none. */
 export function shiftManifests(context, actor, { manifestIds, minutes, versions }) {
@@ -25,11 +30,7 @@ export function shiftManifests(context, actor, { manifestIds, minutes, versions 
       };
     });
     const changes = await applyAbsencesToEdits(transaction, actor, edits);
-    await assertValidManifests(
-      database,
-      organization,
-      changes.map((change) => change.after),
-    );
+    await assertValidChanges(database, organization, changes, isCausedByShift);
     return commitSingleDateEdits(transaction, changes);
   });
 }

@@ -1,23 +1,16 @@
-import {
-  deriveManifestState,
-  formatCount,
-  formatDate,
-  getLocalDate,
-  listScheduleDates,
-} from '@ridebell/domain';
-import { and, eq, gte, isNull, lte, notExists } from 'drizzle-orm';
+import { deriveManifestState, formatCount, formatDate, getLocalDate } from '@ridebell/domain';
+import { and, eq, gte } from 'drizzle-orm';
 import { serializeManifestSummary } from '../access/manifestViews.js';
 import { lockAndLoadManifests, selectManifestSummaries } from '../db/manifestQueries.js';
-import { closures, manifests, schedules } from '../db/schema/index.js';
+import { closures, manifests } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { createFieldError, HttpError, requireResource } from '../http/errors.js';
 import { createSinglePage } from '../http/pagination.js';
 import { commitPlanChanges } from '../manifests/commitChanges.js';
 import { IS_UNSTARTED } from '../manifests/manifestConditions.js';
-import { attachRiders } from '../manifests/planRecords.js';
+import { setPlanStatus } from '../manifests/manifestPlan.js';
 import { cancelManifests } from '../tripEvents/cancelManifests.js';
-import { createScheduleDateChange, draftConflictingChanges } from './scheduleManifest.js';
-import { selectSchedules } from './scheduleQueries.js';
+import { draftConflictingChanges } from './scheduleManifest.js';
 
 /** Lists the closures from today onward. */
 export async function listClosures({ database, clock }, organization) {
@@ -46,7 +39,15 @@ async function assertNoManifestsAffected(database, condition, date) {
 export function createClosure(context, actor, { id, date, note }, { isConfirmed }) {
   const orgId = actor.organization.id;
   return runWithOrganizationLock(context, orgId, async (transaction) => {
-    const { database } = transaction;
+    const { database, now } = transaction;
+    if (date < getLocalDate(now, actor.organization.timeZone)) {
+      throw createFieldError(
+        422,
+        'date_in_past',
+        'date',
+        `${formatDate(date)} has already passed.`,
+      );
+    }
     const [existingClosure] = await database
       .select()
       .from(closures)
@@ -72,46 +73,18 @@ export function createClosure(context, actor, { id, date, note }, { isConfirmed 
 }
 
 function restoreManifest(manifest, now) {
-  const restoredFields = {
-    status: manifest.isPublished ? 'scheduled' : 'draft',
+  // A date that its schedule skipped was never published.
+  const followsSchedule = manifest.scheduleId !== null && !manifest.hasEditedStops;
+  const status = manifest.isPublished || followsSchedule ? 'scheduled' : 'draft';
+  const restoredManifest = {
+    ...setPlanStatus(manifest, status),
     endedAt: null,
     cancellationNote: null,
     groupStatus: null,
     groupNote: null,
     closureId: null,
   };
-  return deriveManifestState({ ...manifest, ...restoredFields }, now);
-}
-
-/** Lists the changes that create the manifests which schedules skipped because of the closure. */
-async function listSkippedDateChanges({ database, now }, organization, date) {
-  const manifestOnDate = database
-    .select({ id: manifests.id })
-    .from(manifests)
-    .where(
-      and(
-        eq(manifests.scheduleId, schedules.id),
-        eq(manifests.scheduleDate, date),
-        isNull(manifests.deletedAt),
-      ),
-    );
-  const rows = await selectSchedules(database).where(
-    and(
-      eq(schedules.orgId, organization.id),
-      isNull(schedules.deletedAt),
-      lte(schedules.startDate, date),
-      gte(schedules.endDate, date),
-      notExists(manifestOnDate),
-    ),
-  );
-  const changes = [];
-  for (const row of rows.filter((schedule) => listScheduleDates(schedule).includes(date))) {
-    const schedule = await attachRiders(database, organization.id, row);
-    changes.push(
-      createScheduleDateChange(schedule, date, null, { timeZone: organization.timeZone, now }),
-    );
-  }
-  return changes;
+  return deriveManifestState(restoredManifest, now);
 }
 
 /** Removes a closure and returns the restored manifests, which are drafts where they now conflict. */
@@ -128,14 +101,14 @@ export function deleteClosure(context, actor, closureId) {
       database,
       and(
         eq(manifests.orgId, organization.id),
-        eq(manifests.date, date),
+        gte(manifests.date, date),
         eq(manifests.closureId, closureId),
       ),
     );
-    const edits = [
-      ...cancelledManifests.map((before) => ({ before, after: restoreManifest(before, now) })),
-      ...(await listSkippedDateChanges(transaction, organization, date)),
-    ];
+    const edits = cancelledManifests.map((before) => ({
+      before,
+      after: restoreManifest(before, now),
+    }));
     return commitPlanChanges(transaction, await draftConflictingChanges(transaction, actor, edits));
   });
 }

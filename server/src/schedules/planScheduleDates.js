@@ -1,94 +1,110 @@
-import { isUnstartedManifest, listScheduleDates } from '@ridebell/domain';
-import { and, eq, gte } from 'drizzle-orm';
+import { listScheduleDates } from '@ridebell/domain';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
+import { isAnyOf } from '../db/queryHelpers.js';
 import { closures, manifests } from '../db/schema/index.js';
 import { isEffectiveChange } from '../manifests/commitChanges.js';
+import { IS_UNSTARTED } from '../manifests/manifestConditions.js';
 import { markManifestDeleted } from '../manifests/manifestPlan.js';
-import { createScheduleDateChange, draftConflictingChanges } from './scheduleManifest.js';
+import {
+  applyScheduleToManifest,
+  createScheduleManifest,
+  draftConflictingChanges,
+} from './scheduleManifest.js';
+import { isInScheduleRange } from './scheduleRange.js';
 
-// A manifest that a closure cancelled follows its schedule, so that it is current when restored.
-function followsSchedule(manifest) {
-  return isUnstartedManifest(manifest) || manifest.closureId !== null;
-}
+// A manifest on a closure date follows its schedule, so that it is current when it is restored.
+const FOLLOWS_SCHEDULE = or(IS_UNSTARTED, isNotNull(manifests.closureId));
 
-// Stops edited on their own are kept through a dropped weekday, but not past the schedule's end.
+// Stops edited on their own are kept through a dropped weekday, but not outside the schedule's range.
 function isKeptException(manifest, schedule) {
-  const { hasEditedStops, scheduleDate } = manifest;
-  return (
-    hasEditedStops &&
-    scheduleDate <= schedule.endDate &&
-    !schedule.excludedDates.includes(scheduleDate)
-  );
+  return manifest.hasEditedStops && isInScheduleRange(manifest.scheduleDate, schedule);
 }
 
-async function loadClosureDates(database, orgId, fromDate) {
+async function loadStoredDates(database, condition) {
   const rows = await database
-    .select({ date: closures.date })
-    .from(closures)
-    .where(and(eq(closures.orgId, orgId), gte(closures.date, fromDate)));
+    .select({ date: manifests.scheduleDate })
+    .from(manifests)
+    .where(and(condition, isNull(manifests.deletedAt)));
   return new Set(rows.map((row) => row.date));
 }
 
-function listScheduleDatesOf(changes) {
-  return changes.map((change) => change.after.scheduleDate);
+async function loadClosureByDate(database, orgId, dates) {
+  const rows = await database
+    .select()
+    .from(closures)
+    .where(and(eq(closures.orgId, orgId), isAnyOf(closures.date, dates)));
+  return new Map(rows.map((closure) => [closure.date, closure]));
+}
+
+function summarizeChanges(changes, draftChanges, closureByDate) {
+  const listOpenDates = (selectedChanges) =>
+    selectedChanges
+      .map(({ after }) => after.scheduleDate)
+      .filter((date) => !closureByDate.has(date));
+  return {
+    createdDates: listOpenDates(changes.filter(({ before }) => !before)),
+    updatedDates: listOpenDates(changes.filter(({ before, after }) => before && !after.deletedAt)),
+    removedDates: listOpenDates(changes.filter(({ after }) => after.deletedAt)),
+    draftDates: listOpenDates(draftChanges),
+    // A date that was already saved as a draft does not refuse the save again.
+    conflicts: draftChanges
+      .filter(({ before }) => before?.status !== 'draft')
+      .map(({ after, conflictMessage }) => ({
+        date: after.scheduleDate,
+        message: conflictMessage,
+      })),
+  };
 }
 
 /**
- * Calculates, without storing them, the changes that make the manifests from `fromDate` onward
- * match `schedule`. Returns them with the `result` that the API reports.
+ * Calculates, without storing them, the changes that make the manifests on `editedDates` match
+ * `schedule`. Returns them with the `result` that the API reports.
  */
-export async function planScheduleDates(transaction, actor, schedule, fromDate) {
+export async function planScheduleDates(transaction, actor, schedule, editedDates) {
   const { database, now } = transaction;
-  const storedManifests = await lockAndLoadManifests(
+  const isOnEditedDate = and(
+    eq(manifests.scheduleId, schedule.id),
+    isAnyOf(manifests.scheduleDate, editedDates),
+  );
+  // A manifest in progress is not locked, so its driver's events do not wait for this save.
+  const followingManifests = await lockAndLoadManifests(
     database,
-    and(eq(manifests.scheduleId, schedule.id), gte(manifests.scheduleDate, fromDate)),
+    and(isOnEditedDate, FOLLOWS_SCHEDULE),
   );
-  const manifestByDate = new Map(
-    storedManifests.map((manifest) => [manifest.scheduleDate, manifest]),
-  );
-  const followingManifests = storedManifests.filter(followsSchedule);
-  const keptExceptions = followingManifests.filter((manifest) =>
-    isKeptException(manifest, schedule),
-  );
-  const editableManifests = new Set(
-    followingManifests.filter((manifest) => !isKeptException(manifest, schedule)),
-  );
-  const closureDates = await loadClosureDates(database, schedule.orgId, fromDate);
-  const dates = listScheduleDates(schedule).filter((date) => date >= fromDate);
+  const storedDates = await loadStoredDates(database, isOnEditedDate);
+  const closureByDate = await loadClosureByDate(database, schedule.orgId, editedDates);
 
+  const exceptions = followingManifests.filter((manifest) => isKeptException(manifest, schedule));
+  const editableManifests = followingManifests.filter((manifest) => !exceptions.includes(manifest));
+  const editableManifestByDate = new Map(
+    editableManifests.map((manifest) => [manifest.scheduleDate, manifest]),
+  );
+  const dates = listScheduleDates(schedule).filter((date) => editedDates.includes(date));
+
+  const options = { timeZone: actor.organization.timeZone, now };
   const edits = dates
-    .filter((date) =>
-      manifestByDate.has(date)
-        ? editableManifests.has(manifestByDate.get(date))
-        : !closureDates.has(date),
-    )
-    .map((date) =>
-      createScheduleDateChange(schedule, date, manifestByDate.get(date) ?? null, {
-        timeZone: actor.organization.timeZone,
-        now,
-      }),
-    );
-  const checkedEdits = await draftConflictingChanges(transaction, actor, edits);
-  const effectiveEdits = checkedEdits.filter(isEffectiveChange);
-  const draftEdits = checkedEdits.filter((change) => change.conflictMessage);
-  const removals = [...editableManifests]
+    .filter((date) => editableManifestByDate.has(date) || !storedDates.has(date))
+    .map((date) => {
+      const before = editableManifestByDate.get(date) ?? null;
+      const manifest =
+        before ?? createScheduleManifest(schedule, date, closureByDate.get(date), now);
+      return { before, ...applyScheduleToManifest(schedule, manifest, options) };
+    });
+  const removals = editableManifests
     .filter((manifest) => !dates.includes(manifest.scheduleDate))
     .map((before) => ({ before, after: markManifestDeleted(before, now) }));
+  const checkedChanges = await draftConflictingChanges(transaction, actor, [...edits, ...removals]);
+  const changes = checkedChanges.filter(isEffectiveChange);
+  const draftChanges = checkedChanges.filter((change) => change.conflictMessage);
 
   return {
-    changes: [...effectiveEdits, ...removals],
+    changes,
     result: {
-      dates: dates.filter((date) => !closureDates.has(date)),
-      closedDates: dates.filter((date) => closureDates.has(date)),
-      createdDates: listScheduleDatesOf(effectiveEdits.filter((change) => !change.before)),
-      updatedDates: listScheduleDatesOf(effectiveEdits.filter((change) => change.before)),
-      removedDates: listScheduleDatesOf(removals),
-      unchangedDates: keptExceptions.map((manifest) => manifest.scheduleDate),
-      draftDates: listScheduleDatesOf(draftEdits),
-      // A date that was already saved as a draft does not refuse the save again.
-      conflicts: draftEdits
-        .filter((change) => change.before?.status !== 'draft')
-        .map((change) => ({ date: change.after.scheduleDate, message: change.conflictMessage })),
+      dates: dates.filter((date) => !closureByDate.has(date)),
+      closedDates: dates.filter((date) => closureByDate.has(date)),
+      unchangedDates: exceptions.map((manifest) => manifest.scheduleDate),
+      ...summarizeChanges(changes, draftChanges, closureByDate),
     },
   };
 }

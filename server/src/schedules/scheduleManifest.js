@@ -4,17 +4,27 @@ import { checkManifests } from '../manifests/checkManifests.js';
 import { applyPlan, createEmptyManifest, setPlanStatus } from '../manifests/manifestPlan.js';
 
 /**
- * Returns the change that gives `date` the schedule's plan. `before` is that date's manifest, or
- * null. The manifest keeps its substitutes and its cancelled stops.
+ * Returns a schedule's manifest for `date`, without a plan. With a `closure` it is unpublished and
+ * cancelled: no list shows it, and it holds the date's plan in case the closure is removed.
  */
-export function createScheduleDateChange(schedule, date, before, { timeZone, now }) {
-  const manifest =
-    before ??
-    createEmptyManifest(schedule.orgId, { scheduleId: schedule.id, scheduleDate: date, date });
+export function createScheduleManifest(schedule, date, closure, now) {
+  return createEmptyManifest(schedule.orgId, {
+    date,
+    scheduleId: schedule.id,
+    scheduleDate: date,
+    ...(closure && { status: 'cancelled', endedAt: now, closureId: closure.id }),
+  });
+}
+
+/**
+ * Gives a manifest its schedule's plan, and keeps its substitutes and its cancelled stops. Returns
+ * it as `after`, with the `skippedLocalTime` of `expandScheduleDate`.
+ */
+export function applyScheduleToManifest(schedule, manifest, { timeZone, now }) {
   const stopIdByScheduleStopId = new Map(
     manifest.stops.map((stop) => [stop.scheduleStopId, stop.id]),
   );
-  const { stops, skippedLocalTime } = expandScheduleDate(schedule, date, timeZone);
+  const { stops, skippedLocalTime } = expandScheduleDate(schedule, manifest.scheduleDate, timeZone);
   const plan = {
     ...schedule,
     driver: manifest.hasSubstituteDriver ? manifest.driver : schedule.driver,
@@ -26,11 +36,7 @@ export function createScheduleDateChange(schedule, date, before, { timeZone, now
     })),
   };
   const after = applyPlan(manifest, plan, { timeZone, now });
-  return {
-    before,
-    after: after.closureId ? after : setPlanStatus(after, 'scheduled'),
-    skippedLocalTime,
-  };
+  return { after: after.closureId ? after : setPlanStatus(after, 'scheduled'), skippedLocalTime };
 }
 
 function getConflictMessage({ skippedLocalTime }, errors, { timeFormat }) {
@@ -42,18 +48,12 @@ function getConflictMessage({ skippedLocalTime }, errors, { timeFormat }) {
 export async function draftConflictingChanges(transaction, actor, edits) {
   const { organization } = actor;
   const changes = await applyAbsencesToEdits(transaction, actor, edits);
-  const scheduledChanges = changes.filter((change) => change.after.status === 'scheduled');
-  const errorLists = await checkManifests(
-    transaction.database,
-    organization,
-    scheduledChanges.map((change) => change.after),
-  );
-  const errorsByChange = new Map(
-    scheduledChanges.map((change, index) => [change, errorLists[index]]),
-  );
-  return changes.map((change) => {
-    const errors = errorsByChange.get(change);
-    const conflictMessage = errors && getConflictMessage(change, errors, organization);
+  const editedManifests = changes.map((change) => change.after);
+  const errorLists = await checkManifests(transaction.database, organization, editedManifests);
+  return changes.map((change, index) => {
+    const conflictMessage =
+      change.after.status === 'scheduled' &&
+      getConflictMessage(change, errorLists[index], organization);
     return conflictMessage
       ? { ...change, after: setPlanStatus(change.after, 'draft'), conflictMessage }
       : change;

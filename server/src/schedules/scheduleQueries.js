@@ -87,9 +87,5 @@ export async function listSchedules({ database }, orgId, query) {
 }
 
 export function listScheduleManifests({ database }, scheduleId, pageQuery) {
-  return listManifestSummaries(
-    database,
-    and(eq(manifests.scheduleId, scheduleId), isNull(manifests.deletedAt)),
-    pageQuery,
-  );
+  return listManifestSummaries(database, eq(manifests.scheduleId, scheduleId), pageQuery);
 }
