@@ -66,7 +66,7 @@ export const typography = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 17 },
 };
 
-export const spacing = { screen: 20, card: 16, gap: 12, smallGap: 8, tinyGap: 4 };
+export const spacing = { screen: 20, card: 16, gap: 12, smallGap: 8, tinyGap: 4, none: 0 };
 
 export const radii = { card: 20, input: 16, tile: 12, sheet: 28, button: 30, chip: 7 };
 

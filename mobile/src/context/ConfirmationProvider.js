@@ -1,0 +1,34 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { Keyboard } from 'react-native';
+import ConfirmationDialog from '../components/feedback/ConfirmationDialog';
+
+const ConfirmationContext = createContext(null);
+
+/**
+ * Returns `requestConfirmation({ title, message, confirmLabel, cancelLabel, icon, isDestructive })`,
+ * which resolves to whether the user confirmed.
+ */
+export function useConfirmation() {
+  return useContext(ConfirmationContext);
+}
+
+export default function ConfirmationProvider({ children }) {
+  const [request, setRequest] = useState(null);
+
+  const requestConfirmation = useCallback((dialogProps) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ dialogProps, resolve }));
+  }, []);
+
+  function answerRequest(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      {children}
+      {request && <ConfirmationDialog {...request.dialogProps} onAnswer={answerRequest} />}
+    </ConfirmationContext>
+  );
+}

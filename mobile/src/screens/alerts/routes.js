@@ -1,0 +1,3 @@
+import AlertSettingsScreen from './AlertSettingsScreen';
+
+export const ALERT_ROUTES = { AlertSettings: AlertSettingsScreen };

@@ -1,0 +1,3 @@
+import ManifestDetailScreen from './ManifestDetailScreen';
+
+export const DETAIL_ROUTES = { ManifestDetail: ManifestDetailScreen };

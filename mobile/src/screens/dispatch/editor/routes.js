@@ -1,0 +1,3 @@
+import ManifestEditorScreen from './ManifestEditorScreen';
+
+export const EDITOR_ROUTES = { ManifestEditor: ManifestEditorScreen };

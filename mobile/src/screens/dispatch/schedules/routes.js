@@ -1,0 +1,3 @@
+import SchedulesScreen from './SchedulesScreen';
+
+export const SCHEDULE_ROUTES = { Schedules: SchedulesScreen };

@@ -1,0 +1,3 @@
+import StaffScreen from './StaffScreen';
+
+export const SETTINGS_ROUTES = { Staff: StaffScreen };

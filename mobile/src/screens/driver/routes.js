@@ -1,0 +1,3 @@
+import RunManifestScreen from './RunManifestScreen';
+
+export const DRIVER_ROUTES = { RunManifest: RunManifestScreen };

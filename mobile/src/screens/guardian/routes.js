@@ -1,0 +1,3 @@
+import RiderTripsScreen from './RiderTripsScreen';
+
+export const GUARDIAN_ROUTES = { RiderTrips: RiderTripsScreen };

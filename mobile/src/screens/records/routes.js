@@ -1,0 +1,3 @@
+import RiderDetailScreen from './RiderDetailScreen';
+
+export const RECORD_ROUTES = { RiderDetail: RiderDetailScreen };

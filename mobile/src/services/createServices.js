@@ -1,0 +1,34 @@
+import { createApi } from './api';
+import { createHttpClient } from './httpClient';
+import { createLivePositions } from './livePositions';
+import { createPersistOptions, createQueryClient } from './queryClient';
+import { createRealtime } from './realtime';
+import { createSessionStore } from './sessionStore';
+import { syncQueryCache } from './syncQueryCache';
+
+/** Builds everything that runs without React, from the device's `adapters` and the server's address. */
+export function createServices({ adapters, apiUrl }) {
+  const sessionStore = createSessionStore(adapters);
+  const core = {
+    adapters,
+    sessionStore,
+    api: createApi(createHttpClient({ apiUrl, sessionStore })),
+    realtime: createRealtime({ apiUrl, sessionStore, adapters }),
+    queryClient: createQueryClient(adapters),
+    persistOptions: createPersistOptions(adapters),
+  };
+  const livePositions = createLivePositions(core);
+  syncQueryCache(core);
+  sessionStore.restoreSession();
+
+  return {
+    ...core,
+    livePositions,
+
+    /** Stops the socket and every timer, as the end of the process would. */
+    stopServices() {
+      core.realtime.closeSocket();
+      core.queryClient.clear();
+    },
+  };
+}

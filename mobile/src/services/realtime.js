@@ -1,0 +1,86 @@
+import { io } from 'socket.io-client';
+
+const MAX_RECONNECTION_DELAY_MS = 10_000;
+const REFUSED_CONNECTION_DELAY_MS = 3000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+
+/** The socket. It is connected while a user is signed in, and rejoins its rooms on each connection. */
+export function createRealtime({ apiUrl, sessionStore, adapters }) {
+  const socket = io(apiUrl, {
+    autoConnect: false,
+    forceNew: true,
+    transports: ['websocket'],
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+    auth: (sendCredentials) => sendCredentials({ token: sessionStore.getState().token }),
+  });
+  const roomSubscriptions = new Set();
+  let retryTimer = null;
+
+  function closeSocket() {
+    clearTimeout(retryTimer);
+    socket.disconnect();
+  }
+
+  function restartConnection() {
+    closeSocket();
+    if (sessionStore.getState().token) socket.connect();
+  }
+
+  function scheduleRestart() {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(restartConnection, REFUSED_CONNECTION_DELAY_MS * (1 + Math.random()));
+  }
+
+  function skipBackoff(isReachable) {
+    if (isReachable && !socket.connected) restartConnection();
+  }
+
+  function emitJoin({ roomType, payload }) {
+    socket.emit(`${roomType}:join`, payload, ({ code }) => {
+      if (code === 'server_error') scheduleRestart();
+    });
+  }
+
+  /** Several screens can follow one room. It is left when the last of them calls its returned function. */
+  function joinRoom(roomType, id, payload) {
+    const subscription = { roomType, id, payload };
+    roomSubscriptions.add(subscription);
+    if (socket.connected) emitJoin(subscription);
+    return () => {
+      roomSubscriptions.delete(subscription);
+      const isStillFollowed = [...roomSubscriptions].some((other) => other.id === id);
+      if (socket.connected && !isStillFollowed) socket.emit(`${roomType}:leave`, payload);
+    };
+  }
+
+  socket.on('connect', () => roomSubscriptions.forEach(emitJoin));
+  // Socket.IO does not reconnect by itself after the server refuses or closes a connection.
+  socket.on('connect_error', (error) => {
+    if (error.message === 'unauthenticated') sessionStore.endSession();
+    else if (!socket.active) scheduleRestart();
+  });
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') restartConnection();
+  });
+  sessionStore.subscribe(restartConnection);
+  adapters.network.subscribeToConnectivity(skipBackoff);
+  adapters.appState.subscribeToForeground(skipBackoff);
+
+  return {
+    closeSocket,
+    isConnected: () => socket.connected,
+    joinManifest: (manifestId) => joinRoom('manifest', manifestId, { manifestId }),
+    joinOrganization: (orgId) => joinRoom('organization', orgId, { orgId }),
+
+    /** Resolves to the acknowledgement `{ ok, code }`, or rejects after a timeout. */
+    sendPosition: (position) =>
+      socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck('position', position),
+
+    subscribe(eventName, listener) {
+      socket.on(eventName, listener);
+      return () => {
+        socket.off(eventName, listener);
+      };
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { invalidateScopes, QUERY_SCOPES } from './queryClient';
+
+function listAlertScopes({ kind, recipientType }) {
+  if (kind === 'link_requested') return [QUERY_SCOPES.alerts, QUERY_SCOPES.links];
+  // Dispatch screens apply `manifest:summary` events, which is cheaper than refetching a fleet's day.
+  return recipientType === 'dispatch'
+    ? [QUERY_SCOPES.alerts]
+    : [QUERY_SCOPES.alerts, QUERY_SCOPES.trips];
+}
+
+/** Refetches what socket events outdate, and removes a user's data from the device when they sign out. */
+export function syncQueryCache({ queryClient, persistOptions, realtime, sessionStore }) {
+  // Events that were emitted while the socket was down are not replayed.
+  realtime.subscribe('connect', () => invalidateScopes(queryClient, Object.values(QUERY_SCOPES)));
+  realtime.subscribe('alert', (alert) => invalidateScopes(queryClient, listAlertScopes(alert)));
+  realtime.subscribe('refresh', ({ scope }) => {
+    invalidateScopes(
+      queryClient,
+      scope === 'trips' ? [QUERY_SCOPES.trips] : Object.values(QUERY_SCOPES),
+    );
+  });
+  sessionStore.subscribe(({ status }) => {
+    if (status !== 'signed_out') return;
+    queryClient.removeQueries();
+    persistOptions.persister.removeClient();
+  });
+}
