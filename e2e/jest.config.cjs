@@ -19,7 +19,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 // Keeps Node's `fetch`. Expo otherwise replaces it with one that needs a native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   // `watchPlugins` is not a valid option of a project.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
@@ -30,7 +30,7 @@ function createProject(platform) {
     displayName: platform,
     rootDir: REPOSITORY_ROOT,
     roots: ['<rootDir>/e2e/phone', '<rootDir>/mobile'],
-    testMatch: ['**/*.test.js'],
+    testMatch,
     setupFilesAfterEnv: ['<rootDir>/e2e/phone/support/jestSetup.js'],
     // Jest has no XMLHttpRequest, so axios uses its Node build and sends real requests.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
@@ -43,7 +43,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.js', '!**/android/*']),
+    createProject('android', ['**/{acceptance,adapters,android}/*.test.js']),
+  ],
   // React Native loads its modules lazily, so with a cold cache Babel runs inside the first test.
   testTimeout: 60_000,
 };
