@@ -1,3 +1,4 @@
+import { readDatabaseUrl } from '@ridebell/server/src/config.js';
 import { startPhoneBundler, startPreviewBundler } from './launcher/expoProcesses.js';
 import { readAvailablePort } from './launcher/ports.js';
 import { printSummary } from './launcher/printSummary.js';
@@ -9,7 +10,7 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 async function readSettings() {
   return {
     // This call also loads `.env`, so it comes before the ports.
-    databaseUrl: getDevDatabaseUrl(),
+    databaseUrl: readDatabaseUrl({ DATABASE_URL: getDevDatabaseUrl() }),
     apiPort: await readAvailablePort('PORT'),
     metroPort: await readAvailablePort('METRO_PORT'),
     previewPort: await readAvailablePort('PREVIEW_PORT'),

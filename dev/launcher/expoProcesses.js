@@ -44,6 +44,8 @@ export function startPhoneBundler({ apiPort, metroPort }) {
     args: ['--go', '--port', metroPort],
     stdio: 'inherit',
     apiPort,
+    // With expo-dev-client installed, the QR code otherwise opens a page that asks which app to use.
+    variables: { EXPO_NO_REDIRECT_PAGE: '1' },
   });
 }
 
