@@ -59,7 +59,7 @@ const queryStops = definePreparedQuery('manifest_stops', (database) => {
 
 const lockManifestRow = definePreparedQuery('lock_manifest', (database) =>
   database
-    .select({ id: manifests.id })
+    .select({ revision: manifests.revision })
     .from(manifests)
     .where(eq(manifests.id, sql.placeholder('manifestId')))
     .for('no key update'),
@@ -90,9 +90,10 @@ export async function loadManifest(database, manifestId) {
   return manifest;
 }
 
-/** Locks a manifest until the transaction ends. Load it afterwards, to read its latest state. */
+/** Locks a manifest until the transaction ends, and returns its latest `revision`. */
 export async function lockManifest(database, manifestId) {
-  await lockManifestRow(database, { manifestId });
+  const [row] = await lockManifestRow(database, { manifestId });
+  return row?.revision;
 }
 
 /** Locks and loads the manifests that match `condition` and are not deleted. */

@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { indexById, summarizeManifest } from '@ridebell/domain';
-import { defineBulkInsert, defineBulkUpsert } from '../db/queryHelpers.js';
+import { defineInsertWrite, defineUpsertWrite, executeWrites } from '../db/queryHelpers.js';
 import { manifests, stops, tripEvents } from '../db/schema/index.js';
 
 // A change is `{ before, after, events? }`: a manifest as it is stored (null for a new one), as it
 // will be, and the rows to add to its event log.
 
-const upsertManifests = defineBulkUpsert(manifests);
-const upsertStops = defineBulkUpsert(stops);
-export const insertTripEvents = defineBulkInsert(tripEvents);
+const createManifestWrite = defineUpsertWrite(manifests);
+const createStopWrite = defineUpsertWrite(stops);
+const createEventWrite = defineInsertWrite(tripEvents);
 
 /** Returns the manifest as its next revision, with the summary fields calculated again. */
 export function createRevision(manifest) {
@@ -27,18 +27,22 @@ function listRemovedStops({ before, after }, now) {
     .map((stop) => ({ ...stop, deletedAt: now }));
 }
 
-/** Writes changes whose `after` comes from `createRevision`. Each `before` must be locked. */
-export async function storeManifests({ database, now }, changes) {
-  await upsertManifests(
-    database,
-    changes.map((change) => change.after),
-  );
-  await upsertStops(
-    database,
-    changes.flatMap((change) => [...listChangedStops(change), ...listRemovedStops(change, now)]),
-  );
-  await insertTripEvents(
-    database,
-    changes.flatMap((change) => change.events ?? []),
-  );
+/** Lists the writes of changes whose `after` comes from `createRevision`, or is `before` itself. */
+export function listManifestWrites(changes, now) {
+  const revisions = changes.filter(({ before, after }) => after !== before);
+  return [
+    createManifestWrite(revisions.map((change) => change.after)),
+    createStopWrite(
+      revisions.flatMap((change) => [
+        ...listChangedStops(change),
+        ...listRemovedStops(change, now),
+      ]),
+    ),
+    createEventWrite(changes.flatMap((change) => change.events ?? [])),
+  ];
+}
+
+/** Each `before` must be locked. */
+export function storeManifests({ database, now }, changes) {
+  return executeWrites(database, listManifestWrites(changes, now));
 }

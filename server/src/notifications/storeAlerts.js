@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { indexById, listDistinct } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { defineBulkInsert, definePreparedQuery } from '../db/queryHelpers.js';
+import { defineInsertWrite, definePreparedQuery, executeWrites } from '../db/queryHelpers.js';
 import { notifications, riders } from '../db/schema/index.js';
-import { enqueuePushes } from './delivery/pushOutbox.js';
+import { createPushWrite } from './delivery/pushOutbox.js';
 import { getPushExpiry, isProximityAlert, listPushSkipReasons } from './pushPolicy.js';
 import { serializeNotification } from './serializeNotification.js';
 
-const insertNotifications = defineBulkInsert(notifications);
+const createNotificationWrite = defineInsertWrite(notifications);
 
 const queryRiderDropoffs = definePreparedQuery('rider_dropoffs', (database) =>
   database
@@ -46,28 +46,31 @@ function createNotification(alert, pushSkipReason, now) {
   };
 }
 
+function createPush({ id, userId, createdAt, pushExpiresAt }) {
+  return { notificationId: id, userId, availableAt: createdAt, expiresAt: pushExpiresAt };
+}
+
 /**
  * Stores alerts and their pushes in the transaction that stores their cause, and sends them after
  * it commits. An alert is `{ kind, title, body, recipient, manifest?, orgId?, stop?, event?,
- * isMinor?, namedUserId? }`. Returns the notifications.
+ * isMinor?, namedUserId? }`. `causeWrites` share the alerts' statement. Returns the notifications.
  */
-export async function storeAlerts(transaction, alerts) {
-  if (alerts.length === 0) return [];
+export async function storeAlerts(transaction, alerts, causeWrites = []) {
   const { database, now, pushGateway, pushWorker, realtime } = transaction;
   const skipReasons = listPushSkipReasons(alerts, await loadProximityRiders(database, alerts), now);
   const rows = alerts.map((alert, index) =>
     createNotification(alert, pushGateway ? skipReasons[index] : 'unavailable', now),
   );
-  await insertNotifications(database, rows);
-  const pushCount = await enqueuePushes(
-    database,
-    rows.filter((row) => !row.pushSkipReason),
-    now,
-  );
+  const pushes = rows.filter((row) => !row.pushSkipReason).map(createPush);
+  await executeWrites(database, [
+    ...causeWrites,
+    createNotificationWrite(rows),
+    createPushWrite(pushes),
+  ]);
 
   transaction.afterCommit(() => {
     for (const row of rows) realtime.publishAlert(row.userId, serializeNotification(row));
-    if (pushCount > 0) pushWorker.requestDelivery();
+    if (pushes.length > 0) pushWorker.requestDelivery();
   });
   return rows.map(serializeNotification);
 }

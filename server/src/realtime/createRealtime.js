@@ -83,7 +83,6 @@ export function createRealtime({ config, database, clock, logger }) {
     /** Publishes the result of trip events. `update` is `{ changedStopIds, hasStatusChanged }`. */
     publishManifestUpdate(snapshot, update) {
       const { id: manifestId, orgId } = snapshot.manifest;
-      snapshotCache.updateManifest(snapshot.manifest);
       emitManifestUpdate(io, snapshot, update);
       sendToOtherProcesses('manifest:update', { manifestId, orgId, update });
     },

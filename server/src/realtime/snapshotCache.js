@@ -22,6 +22,7 @@ export function createSnapshotCache(database) {
   async function loadEntrySnapshot(manifestId, entry) {
     try {
       const snapshot = await loadSnapshot(database, manifestId);
+      entry.manifest = snapshot?.manifest;
       if (snapshot) entry.dependencyIds = new Set(listDependencyIds(snapshot));
       return snapshot;
     } finally {
@@ -32,7 +33,7 @@ export function createSnapshotCache(database) {
   return {
     getSnapshot(manifestId) {
       if (!entries.has(manifestId)) {
-        const newEntry = { dependencyIds: null };
+        const newEntry = { manifest: null, dependencyIds: null };
         newEntry.snapshot = loadEntrySnapshot(manifestId, newEntry);
         entries.set(manifestId, newEntry);
       }
@@ -41,16 +42,18 @@ export function createSnapshotCache(database) {
       return entry.snapshot;
     },
 
-    /** Replaces a cached manifest after trip events, which leave its audience unchanged. */
-    updateManifest(manifest) {
-      const entry = entries.get(manifest.id);
-      if (!entry?.dependencyIds) {
-        entries.delete(manifest.id);
+    /**
+     * Replaces a cached manifest after trip events, which leave its audience unchanged. An entry
+     * that does not hold `before` may have newer records than `after`, and is dropped.
+     */
+    replaceManifest(before, after) {
+      const entry = entries.get(before.id);
+      if (entry?.manifest !== before) {
+        entries.delete(before.id);
         return;
       }
-      entry.snapshot = entry.snapshot.then((snapshot) =>
-        snapshot.manifest.revision < manifest.revision ? { ...snapshot, manifest } : snapshot,
-      );
+      entry.manifest = after;
+      entry.snapshot = entry.snapshot.then(({ audience }) => ({ manifest: after, audience }));
     },
 
     invalidateIds(ids) {

@@ -1,17 +1,17 @@
 import { indexById } from '@ridebell/domain';
 import { and, eq, sql } from 'drizzle-orm';
-import { loadSnapshot } from '../access/manifestAccess.js';
+import { loadManifestAudience } from '../access/audience.js';
 import { serializeManifest } from '../access/manifestViews.js';
-import { lockManifest } from '../db/manifestQueries.js';
+import { loadManifest, lockManifest } from '../db/manifestQueries.js';
 import { definePreparedQuery } from '../db/queryHelpers.js';
 import { tripEvents } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
+import { requireResource } from '../http/errors.js';
 import { checkManifests } from '../manifests/checkManifests.js';
 import {
   createRevision,
-  insertTripEvents,
   listChangedStops,
-  storeManifests,
+  listManifestWrites,
 } from '../manifests/storeManifests.js';
 import { storeAlerts } from '../notifications/storeAlerts.js';
 import { applyEventBatch, listLogRows } from './applyEventBatch.js';
@@ -32,7 +32,19 @@ const queryLoggedEvents = definePreparedQuery('logged_events', (database) =>
     ),
 );
 
+/**
+ * Locks a manifest and returns its snapshot, with `cachedManifest` if that is its latest revision.
+ * The audience is always read, so that a stored alert never depends on a cache for its recipients.
+ */
+async function lockSnapshot(database, cachedManifest) {
+  const { id, revision } = cachedManifest;
+  const isLatest = (await lockManifest(database, id)) === revision;
+  const manifest = isLatest ? cachedManifest : await loadManifest(database, id);
+  return { manifest, audience: await loadManifestAudience(database, [manifest]) };
+}
+
 async function createEventRevision(database, { manifest: before, audience }, manifest) {
+  if (manifest === before) return before;
   const after = createRevision(manifest);
   // A manifest on which an offline driver carried someone is no longer removed or restorable.
   if (after.stops.some((stop) => stop.checkInAt))
@@ -45,60 +57,51 @@ async function createEventRevision(database, { manifest: before, audience }, man
   return after;
 }
 
-async function storeEventChange(transaction, snapshot, manifest) {
-  const { database, realtime } = transaction;
-  const { manifest: before, audience } = snapshot;
-  const after = await createEventRevision(database, snapshot, manifest);
-  await storeManifests(transaction, [{ before, after }]);
-  transaction.afterCommit(() => {
-    const changedStopIds = listChangedStops({ before, after }).map((stop) => stop.id);
-    const hasStatusChanged = STATUS_FIELDS.some((field) => before[field] !== after[field]);
-    realtime.publishManifestUpdate(
-      { manifest: after, audience },
-      { changedStopIds, hasStatusChanged },
-    );
-    if (hasStatusChanged)
-      realtime.requestRefresh(
-        audience.driverMembers.map((member) => member.userId),
-        'trips',
-      );
-  });
-  return after;
+function publishEventChange(realtime, audience, { before, after }) {
+  if (after === before) return;
+  const changedStopIds = listChangedStops({ before, after }).map((stop) => stop.id);
+  const hasStatusChanged = STATUS_FIELDS.some((field) => before[field] !== after[field]);
+  realtime.snapshotCache.replaceManifest(before, after);
+  realtime.publishManifestUpdate(
+    { manifest: after, audience },
+    { changedStopIds, hasStatusChanged },
+  );
+  if (hasStatusChanged) {
+    const driverUserIds = audience.driverMembers.map((member) => member.userId);
+    realtime.requestRefresh(driverUserIds, 'trips');
+  }
 }
 
 /** Applies a user's events in order, and stores them with their alerts in one transaction. */
-export function recordTripEvents(context, user, manifestId, events) {
+export async function recordTripEvents(context, user, manifestId, events) {
+  const { realtime } = context;
+  // A cache miss takes a connection from the pool, so it must not happen inside the transaction.
+  const cached = requireResource(await realtime.snapshotCache.getSnapshot(manifestId), 'trip');
   return runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
-    await lockManifest(database, manifestId);
-    const snapshot = await loadSnapshot(database, manifestId);
+    const snapshot = await lockSnapshot(database, cached.manifest);
+    const { manifest: before, audience } = snapshot;
     const sender = requireSender(snapshot, user.id, events);
     const actor = { user, role: sender.role };
     const loggedRows = await queryLoggedEvents(database, {
       manifestId,
       eventIds: events.map((event) => event.id),
     });
-    const batch = applyEventBatch(snapshot.manifest, events, {
+    const batch = applyEventBatch(before, events, {
       sender,
       actor,
       loggedRowById: indexById(loggedRows),
       now,
     });
 
-    const manifest =
-      batch.manifest === snapshot.manifest
-        ? batch.manifest
-        : await storeEventChange(transaction, snapshot, batch.manifest);
-    await insertTripEvents(database, batch.newEvents.flatMap(listLogRows));
-    const alerts = await listEventAlerts(
-      transaction,
-      { audience: snapshot.audience, actor, sender },
-      batch.newEvents,
-    );
-    await storeAlerts(transaction, alerts);
+    const after = await createEventRevision(database, snapshot, batch.manifest);
+    const change = { before, after, events: batch.newEvents.flatMap(listLogRows) };
+    const alerts = await listEventAlerts(transaction, { audience, actor, sender }, batch.newEvents);
+    transaction.afterCommit(() => publishEventChange(realtime, audience, change));
+    await storeAlerts(transaction, alerts, listManifestWrites([change], now));
     return {
       results: batch.results,
-      ...(sender.viewer && { manifest: serializeManifest(manifest, sender.viewer) }),
+      ...(sender.viewer && { manifest: serializeManifest(after, sender.viewer) }),
     };
   });
 }

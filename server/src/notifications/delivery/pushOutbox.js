@@ -1,6 +1,6 @@
-import { addMilliseconds, groupBy, listDistinct, SECOND_MS } from '@ridebell/domain';
+import { addMilliseconds, groupBy, SECOND_MS } from '@ridebell/domain';
 import { and, eq, exists, sql } from 'drizzle-orm';
-import { defineBulkInsert, definePreparedQuery, isAnyOf } from '../../db/queryHelpers.js';
+import { definePreparedQuery, defineWrite, isAnyOf } from '../../db/queryHelpers.js';
 import { notifications, pushOutbox, pushTokens } from '../../db/schema/index.js';
 
 // After a crash, a claimed push is sent again when its lease ends.
@@ -8,15 +8,25 @@ const LEASE_MS = 10 * SECOND_MS;
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-const insertPushes = defineBulkInsert(pushOutbox);
+const PUSH_INPUT_COLUMNS = {
+  notificationId: pushOutbox.notificationId,
+  userId: pushTokens.userId,
+  availableAt: pushOutbox.availableAt,
+  expiresAt: pushOutbox.expiresAt,
+};
 
-// The lock keeps a token from being deleted between this query and the insert that references it.
-const queryUserTokens = definePreparedQuery('user_push_tokens', (database) =>
-  database
-    .select({ token: pushTokens.token, userId: pushTokens.userId })
-    .from(pushTokens)
-    .where(sql`${pushTokens.userId} = any(${sql.placeholder('userIds')})`)
-    .for('key share'),
+/**
+ * Adds one outbox row per input row and token of its user. The lock keeps a token from being
+ * deleted before the foreign key that references it is checked.
+ */
+export const createPushWrite = defineWrite(
+  'insert_push_outbox',
+  PUSH_INPUT_COLUMNS,
+  (database, input) =>
+    database.insert(pushOutbox).select(sql`
+    select nextval('push_outbox_id_seq'), "notificationId", token, 0, "availableAt", "expiresAt"
+    from ${input},
+      lateral (select token from push_tokens where user_id = "userId" for key share) as user_tokens`),
 );
 
 const leaseDuePushes = definePreparedQuery('lease_due_pushes', (database) =>
@@ -67,24 +77,6 @@ function defineFinishQuery(name, timeField) {
 
 const finishSentPushes = defineFinishQuery('finish_sent_pushes', 'pushSentAt');
 const finishFailedPushes = defineFinishQuery('finish_failed_pushes', 'pushFailedAt');
-
-/** Adds one outbox row per notification and token of its user. Returns the row count. */
-export async function enqueuePushes(database, pushedNotifications, now) {
-  if (pushedNotifications.length === 0) return 0;
-  const userIds = listDistinct(pushedNotifications.map((notification) => notification.userId));
-  const tokensByUserId = groupBy(await queryUserTokens(database, { userIds }), (row) => row.userId);
-  const rows = pushedNotifications.flatMap(({ id, userId, pushExpiresAt }) =>
-    (tokensByUserId.get(userId) ?? []).map(({ token }) => ({
-      notificationId: id,
-      token,
-      attemptCount: 0,
-      availableAt: now,
-      expiresAt: pushExpiresAt,
-    })),
-  );
-  await insertPushes(database, rows);
-  return rows.length;
-}
 
 /** Leases due pushes. Only a token's oldest push can be due, which keeps each token in order. */
 export function claimPushes(database, now, limit) {
