@@ -1,9 +1,37 @@
+import { request as createHttpRequest } from 'node:http';
+import { request as createHttpsRequest } from 'node:https';
 import { ALERT_CHANNEL_ID, SECOND_MS } from '@ridebell/domain';
 
 // Shorter than the outbox lease, so that no other process resends a push that is still in flight.
 const REQUEST_TIMEOUT_MS = 5000;
 const RELAY_PLATFORM_NUMBERS = { ios: 1, android: 2 };
 const UNREGISTERED_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/;
+
+/** Resolves to the text of a successful response. `fetch` takes several times the CPU per request. */
+function postJson(url, body) {
+  const createRequest = url.startsWith('https:') ? createHttpsRequest : createHttpRequest;
+  return new Promise((resolve, reject) => {
+    const request = createRequest(url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+    });
+    const timer = setTimeout(() => {
+      request.destroy(new Error(`Push relay did not respond within ${REQUEST_TIMEOUT_MS} ms`));
+    }, REQUEST_TIMEOUT_MS);
+    request.on('close', () => clearTimeout(timer));
+    request.on('error', reject);
+    request.on('response', (response) => {
+      const chunks = [];
+      response.on('data', (chunk) => chunks.push(chunk));
+      response.on('error', reject);
+      response.on('end', () => {
+        if (response.statusCode < 300) resolve(Buffer.concat(chunks).toString());
+        else reject(new Error(`Push relay responded with status ${response.statusCode}`));
+      });
+    });
+    request.end(JSON.stringify(body));
+  });
+}
 
 /** A PushGateway that posts to the operator's relay in the HTTP format of Gorush 1.23. */
 export function createRelayPushGateway({ pushRelayUrl, iosBundleId, iosPushEnvironment }, logger) {
@@ -37,15 +65,7 @@ export function createRelayPushGateway({ pushRelayUrl, iosBundleId, iosPushEnvir
       data: { title, message, body: options.data },
       ...createPlatformFields(options),
     };
-    const response = await fetch(pushUrl, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ notifications: [notification] }),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    });
-    const responseText = await response.text();
-    if (!response.ok) throw new Error(`Push relay responded with status ${response.status}`);
-    return JSON.parse(responseText);
+    return JSON.parse(await postJson(pushUrl, { notifications: [notification] }));
   }
 
   return {

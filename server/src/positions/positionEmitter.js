@@ -1,5 +1,6 @@
 import { calculateDelayMinutes, calculateEtas, indexById, isLivePosition } from '@ridebell/domain';
 import { canViewStop } from '../access/manifestViews.js';
+import { emitToSubscribers } from '../realtime/manifestEmitter.js';
 import { getManifestRoom } from '../realtime/rooms.js';
 
 /** Returns the ETAs of a track, or none when its position is too old to trust. */
@@ -7,33 +8,35 @@ export function calculateTrackEtas(manifest, { position, speeds }, now) {
   return isLivePosition(position, now) ? calculateEtas(manifest.stops, position, speeds) : [];
 }
 
+function calculateNextStopDelay(stopById, position, [nextEta]) {
+  if (!nextEta) return null;
+  const { scheduledAt } = stopById.get(nextEta.stopId);
+  return Math.round(calculateDelayMinutes(scheduledAt, position, nextEta.etaSeconds));
+}
+
 /** Sends `position` to each `{ socket, viewer }`, with the ETAs that the viewer may see. */
-export function emitPosition(subscribers, manifest, position, etas) {
+export function emitPosition(io, subscribers, { manifest, position, etas }) {
   if (subscribers.length === 0) return;
   const { driverId, ...payload } = position;
   const stopById = indexById(manifest.stops);
-  const [nextEta] = etas;
-  const delayMinutes = nextEta
-    ? Math.round(
-        calculateDelayMinutes(
-          stopById.get(nextEta.stopId).scheduledAt,
-          position,
-          nextEta.etaSeconds,
-        ),
-      )
-    : null;
   const manifestRoom = getManifestRoom(manifest.id);
+  const manifestStaff = [];
+  const boards = [];
 
-  for (const { socket, viewer } of subscribers) {
-    if (viewer.isStaff) {
-      // A Board follows every vehicle, and needs only the next stop of each.
-      const staffEtas = socket.rooms.has(manifestRoom) ? etas : etas.slice(0, 1);
-      socket.emit('position', { ...payload, etas: staffEtas, delayMinutes });
+  for (const subscriber of subscribers) {
+    const { socket, viewer } = subscriber;
+    if (!viewer.isStaff) {
+      const visibleEtas = etas.filter((eta) => canViewStop(viewer, stopById.get(eta.stopId)));
+      socket.emit('position', { ...payload, etas: visibleEtas });
+    } else if (socket.rooms.has(manifestRoom)) {
+      manifestStaff.push(subscriber);
     } else {
-      socket.emit('position', {
-        ...payload,
-        etas: etas.filter((eta) => canViewStop(viewer, stopById.get(eta.stopId))),
-      });
+      boards.push(subscriber);
     }
   }
+
+  const delayMinutes = calculateNextStopDelay(stopById, position, etas);
+  emitToSubscribers(io, manifestStaff, 'position', { ...payload, etas, delayMinutes });
+  // A Board follows every vehicle, and needs only the next stop of each.
+  emitToSubscribers(io, boards, 'position', { ...payload, etas: etas.slice(0, 1), delayMinutes });
 }

@@ -25,8 +25,10 @@ function assertSharingAllowed(snapshot, userId, now) {
 
 /** Emits a track's position to this process's subscribers, and returns its ETAs. */
 function publishTrack({ realtime, clock }, snapshot, track) {
-  const etas = calculateTrackEtas(snapshot.manifest, track, clock.now());
-  emitPosition(listSubscribers(realtime.io, snapshot), snapshot.manifest, track.position, etas);
+  const { io } = realtime;
+  const { manifest } = snapshot;
+  const etas = calculateTrackEtas(manifest, track, clock.now());
+  emitPosition(io, listSubscribers(io, snapshot), { manifest, position: track.position, etas });
   return etas;
 }
 

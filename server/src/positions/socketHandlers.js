@@ -19,12 +19,8 @@ async function sendLatestPosition({ realtime, positionStore, clock }, socket, ma
   const { manifest } = snapshot;
   const viewer = findViewer(snapshot, socket.data.userId);
   if (!viewer || manifest.status !== 'in_progress') return;
-  emitPosition(
-    [{ socket, viewer }],
-    manifest,
-    track.position,
-    calculateTrackEtas(manifest, track, clock.now()),
-  );
+  const etas = calculateTrackEtas(manifest, track, clock.now());
+  emitPosition(realtime.io, [{ socket, viewer }], { manifest, position: track.position, etas });
 }
 
 async function joinManifest(context, socket, manifestId) {

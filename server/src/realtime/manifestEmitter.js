@@ -13,18 +13,31 @@ export function listSubscribers(io, snapshot) {
     .filter(({ viewer }) => viewer);
 }
 
+/** Sends one payload to `subscribers`, and encodes it once. */
+export function emitToSubscribers(io, subscribers, eventName, payload) {
+  // Socket.IO treats an empty room list as every socket.
+  if (subscribers.length === 0) return;
+  io.local.to(subscribers.map(({ socket }) => socket.id)).emit(eventName, payload);
+}
+
 /** Sends each local subscriber the part of an update that they may see. */
 export function emitManifestUpdate(io, snapshot, { changedStopIds, hasStatusChanged }) {
   const { manifest } = snapshot;
   const { id: manifestId, status, groupStatus, groupNote } = manifest;
-  const changedStops = manifest.stops.filter((stop) => changedStopIds.includes(stop.id));
-  for (const { socket, viewer } of listSubscribers(io, snapshot)) {
-    for (const stop of changedStops) {
-      if (canViewStop(viewer, stop)) socket.emit('stop:update', stop);
-    }
-    if (hasStatusChanged) {
-      socket.emit('manifest:status', { manifestId, status, groupStatus, groupNote });
-    }
-    if (viewer.isDispatch) socket.emit('manifest:summary', serializeManifestSummary(manifest));
+  const subscribers = listSubscribers(io, snapshot);
+  for (const stop of manifest.stops.filter(({ id }) => changedStopIds.includes(id))) {
+    const stopSubscribers = subscribers.filter(({ viewer }) => canViewStop(viewer, stop));
+    emitToSubscribers(io, stopSubscribers, 'stop:update', stop);
   }
+  if (hasStatusChanged) {
+    const payload = { manifestId, status, groupStatus, groupNote };
+    emitToSubscribers(io, subscribers, 'manifest:status', payload);
+  }
+  const dispatchSubscribers = subscribers.filter(({ viewer }) => viewer.isDispatch);
+  emitToSubscribers(
+    io,
+    dispatchSubscribers,
+    'manifest:summary',
+    serializeManifestSummary(manifest),
+  );
 }
