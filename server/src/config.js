@@ -5,18 +5,28 @@ function createIntegerVariable(min, max) {
   return z.coerce.number(message).int(message).min(min, message).max(max, message);
 }
 
-function createUrlVariable(protocolPattern, example) {
-  const message = `expected an address such as ${example}`;
-  return z.string(message).refine((url) => protocolPattern.test(url) && URL.canParse(url), message);
+function createUrlVariable(protocol, example) {
+  return z.url({ protocol, error: `expected an address such as ${example}` });
+}
+
+function createPatternVariable(pattern, message) {
+  return z.string(message).regex(pattern, message);
 }
 
 const environmentSchema = z.object({
-  DATABASE_URL: createUrlVariable(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
-  SMTP_URL: createUrlVariable(/^smtps?:\/\//, 'smtps://user:password@host'),
-  MAIL_FROM: z.string('expected the sender of emails, such as alerts@example.com'),
+  // A connection string for a Unix socket has no host, so it is not a valid URL.
+  DATABASE_URL: createPatternVariable(
+    /^postgres(ql)?:\/\//,
+    'expected an address such as postgres://user:password@host/database',
+  ),
+  SMTP_URL: createUrlVariable(/^smtps?$/, 'smtps://user:password@host'),
+  MAIL_FROM: createPatternVariable(
+    /.@./,
+    'expected the sender of emails, such as alerts@example.com',
+  ),
   PORT: createIntegerVariable(0, 65535).default(3000),
   HOST: z.string().optional(),
-  PUSH_RELAY_URL: createUrlVariable(/^https?:\/\//, 'http://relay.internal:8088').optional(),
+  PUSH_RELAY_URL: createUrlVariable(/^https?$/, 'http://relay.internal:8088').optional(),
   IOS_BUNDLE_ID: z.string().default('app.ridebell'),
   IOS_PUSH_ENVIRONMENT: z.enum(['production', 'development']).default('production'),
   TRUST_PROXY: createIntegerVariable(0, 10).default(0),

@@ -49,6 +49,7 @@ export function createServer(dependencies) {
 
   return {
     app,
+    io: context.realtime.io,
     runJobs: jobRunner.runJobs,
     drainPushOutbox: context.pushWorker.drainOutbox,
 
