@@ -48,10 +48,15 @@ export function isStopPastDue(stop, now) {
   );
 }
 
+/** Returns the time of a ride's dropoff, or of the manifest's last stop if it has none. */
+export function getCheckOutDueAt(manifest, { dropoff }) {
+  return dropoff?.scheduledAt ?? manifest.lastStopAt;
+}
+
 /** Lists `{ pickup, dueAt }` for each rider who is on board 30 minutes after their dropoff time. */
 export function listOverdueCheckOuts(manifest, now) {
   return listRides(manifest.stops)
     .filter(({ pickup }) => pickup.state === 'onboard')
-    .map(({ pickup, dropoff }) => ({ pickup, dueAt: dropoff?.scheduledAt ?? manifest.lastStopAt }))
+    .map((ride) => ({ pickup: ride.pickup, dueAt: getCheckOutDueAt(manifest, ride) }))
     .filter(({ dueAt }) => getMinutesBetween(dueAt, now) >= CHECK_OUT_GRACE_MINUTES);
 }

@@ -4,6 +4,15 @@ import { listTripChangeAlerts } from '../notifications/alerts/tripChangeAlerts.j
 import { storeAlerts } from '../notifications/storeAlerts.js';
 import { createRevision, storeManifests } from './storeManifests.js';
 
+// A reopened manifest keeps its shortened span, because another one may hold the freed time.
+function createChangeRevision({ before, after }) {
+  const revision = createRevision(after);
+  const keepsSpan = before?.startedAt && revision.spanEnd > before.spanEnd;
+  return keepsSpan
+    ? { ...revision, spanStart: before.spanStart, spanEnd: before.spanEnd }
+    : revision;
+}
+
 /**
  * Stores changes with the alerts from `listAlerts(audience, changes)`, and publishes them when the
  * transaction commits. Returns the stored manifests.
@@ -13,7 +22,7 @@ export async function commitChanges(transaction, changes, listAlerts) {
   const { database, realtime } = transaction;
   const revisedChanges = changes.map((change) => ({
     ...change,
-    after: createRevision(change.after),
+    after: createChangeRevision(change),
   }));
   await storeManifests(transaction, revisedChanges);
 

@@ -3,12 +3,14 @@ import {
   calculateApproachMinutes,
   calculateDelayLevel,
   calculateDelayMinutes,
+  getCheckOutDueAt,
   groupBy,
   isStopPastDue,
   isWithinApproachWindow,
   isWithinDelayAlertWindow,
   listNextPendingStops,
   listOverdueCheckOuts,
+  listRides,
 } from '@ridebell/domain';
 import {
   createApproachMessage,
@@ -125,19 +127,20 @@ export function listStartOverdueCandidates(snapshot, now) {
   });
 }
 
-/** Riders who were due at the same time share one alert. A later check-in among them raises another. */
+/** Riders who were due at the same time share one alert. A further check-in raises another. */
 export function listCheckOutOverdueCandidates(snapshot, now) {
   const { manifest, audience } = snapshot;
+  const checkInsByDueAt = groupBy(
+    listRides(manifest.stops).filter(({ pickup }) => pickup.checkInAt),
+    (ride) => getCheckOutDueAt(manifest, ride),
+  );
   const checkOutsByDueAt = groupBy(listOverdueCheckOuts(manifest, now), ({ dueAt }) => dueAt);
   return [...checkOutsByDueAt].flatMap(([dueAt, checkOuts]) => {
     const riders = checkOuts.map(({ pickup }) => pickup.rider);
-    const latestCheckInMs = Math.max(
-      ...checkOuts.map(({ pickup }) => Date.parse(pickup.checkInAt)),
-    );
     return listStaffCandidates(snapshot, {
       kind: 'check_out_overdue',
       key: `check_out:${manifest.id}:${dueAt}`,
-      level: latestCheckInMs,
+      level: checkInsByDueAt.get(dueAt).length,
       createMessage: () =>
         createCheckOutOverdueMessage(manifest, audience.organization, { riders, dueAt }),
     });

@@ -21,7 +21,6 @@ function listRiderPhrases(audience, { before, after }) {
         subjectId: riderId,
         rider,
         manifestId: manifest.id,
-        date: manifest.date,
       }));
     });
 }
@@ -51,10 +50,12 @@ export function listTripChangeAlerts(audience, changes) {
   const subjectIds = [...phrasesBySubjectId.keys()];
   return listRecipients(audience, { riderIds: subjectIds, driverIds: subjectIds }).map(
     (recipient) => {
-      const ownSubjectIds = audience.membersByUserId
+      const ownDriverIds = audience.membersByUserId
         .get(recipient.userId)
-        .map((member) => member.riderId ?? member.driverId);
-      const phrases = listDistinct(ownSubjectIds).flatMap((id) => phrasesBySubjectId.get(id) ?? []);
+        .map((member) => member.driverId);
+      const phrases = listDistinct([...recipient.riderIds, ...ownDriverIds]).flatMap(
+        (id) => phrasesBySubjectId.get(id) ?? [],
+      );
       const riders = recipient.riderIds.map((riderId) => phrasesBySubjectId.get(riderId)[0].rider);
       return {
         ...createTripChangeMessage(phrases, riders),

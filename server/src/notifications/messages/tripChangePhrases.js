@@ -13,7 +13,7 @@ import {
   STOP_TYPE_NOUNS,
 } from '@ridebell/domain';
 
-// A phrase is `{ text, isMinor }`, where `text` is a sentence without its date and full stop.
+// A phrase is `{ text, date, isMinor }`, where `text` is a sentence without its date and full stop.
 // An itinerary is `{ manifest, stops }`: one rider's or driver's part of a manifest.
 
 const MIN_PUSHED_TIME_CHANGE_MINUTES = 5;
@@ -35,6 +35,11 @@ export function getRiderItineraries(manifest) {
           stops,
         }));
   return new Map(itineraries.map((itinerary) => [itinerary.rider.id, itinerary]));
+}
+
+// A stop after midnight falls on a later date than its manifest.
+function addStopDate(phrases, stop, { timeZone }) {
+  return phrases.map((phrase) => ({ ...phrase, date: getLocalDate(stop.scheduledAt, timeZone) }));
 }
 
 function describeTimeChange(subject, previousInstant, instant, organization) {
@@ -85,45 +90,57 @@ function describeDriverChange(riderName, previousManifest, manifest) {
   ];
 }
 
+/** Describes how one stop changed. An added or removed stop has one of the two undefined. */
+function describeStopChange(riderName, { previousStop, stop }, organization) {
+  const { type, scheduledAt, place } = stop ?? previousStop;
+  const noun = STOP_TYPE_NOUNS[type];
+  if (previousStop && stop) {
+    const subject = `${riderName}'s ${noun}`;
+    return [
+      ...describeTimeChange(subject, previousStop.scheduledAt, scheduledAt, organization),
+      ...describePlaceChange(subject, previousStop.place, place),
+    ];
+  }
+  const time = formatTime(scheduledAt, organization);
+  const text = stop
+    ? `${riderName} has a new ${noun} at ${time} at ${formatPlace(place)}`
+    : `${riderName} no longer has a ${noun} at ${time}`;
+  return [{ text }];
+}
+
 function describeStopChanges(riderName, previousStops, stops, organization) {
   const matches = matchStops(previousStops, stops);
-  const formatSubject = (stop) => `${riderName}'s ${STOP_TYPE_NOUNS[stop.type]}`;
-  const formatStop = (stop) =>
-    `${STOP_TYPE_NOUNS[stop.type]} at ${formatTime(stop.scheduledAt, organization)}`;
-  const changePhrases = stops.flatMap((stop, index) => {
-    const previousStop = matches[index];
-    if (!previousStop)
-      return [{ text: `${riderName} has a new ${formatStop(stop)} at ${formatPlace(stop.place)}` }];
-    return [
-      ...describeTimeChange(
-        formatSubject(stop),
-        previousStop.scheduledAt,
-        stop.scheduledAt,
-        organization,
-      ),
-      ...describePlaceChange(formatSubject(stop), previousStop.place, stop.place),
-    ];
+  const removedStops = previousStops.filter((stop) => !matches.includes(stop));
+  return [
+    ...stops.map((stop, index) => ({ previousStop: matches[index], stop })),
+    ...removedStops.map((previousStop) => ({ previousStop })),
+  ].flatMap((pair) => {
+    const phrases = describeStopChange(riderName, pair, organization);
+    return addStopDate(phrases, pair.stop ?? pair.previousStop, organization);
   });
-  const removalPhrases = previousStops
-    .filter((stop) => !matches.includes(stop))
-    .map((stop) => ({ text: `${riderName} no longer has a ${formatStop(stop)}` }));
-  return [...changePhrases, ...removalPhrases];
+}
+
+function describeTripChange(previous, current, organization) {
+  const { rider, manifest, stops } = current ?? previous;
+  if (previous && current) {
+    return [
+      ...describeVehicleChange(`${rider.name}'s trip`, previous.manifest, manifest),
+      ...describeDriverChange(rider.name, previous.manifest, manifest),
+    ];
+  }
+  const pickup = `pickup at ${formatTime(stops[0].scheduledAt, organization)}`;
+  if (!current) return [{ text: `${rider.name} no longer has a ${pickup}`, isRemoval: true }];
+  const text = `${rider.name}'s ${pickup} from ${formatPlace(stops[0].place)} is booked with ${manifest.vehicle.label}`;
+  return [{ text, isBooking: true }];
 }
 
 /** Describes how a rider's itinerary changed. One of the two itineraries may be undefined. */
 export function describeRiderChange(previous, current, organization) {
-  const { rider, manifest, stops } = current ?? previous;
-  const pickup = `pickup at ${formatTime(stops[0].scheduledAt, organization)}`;
-  if (!current) return [{ text: `${rider.name} no longer has a ${pickup}`, isRemoval: true }];
-  if (!previous) {
-    const text = `${rider.name}'s ${pickup} from ${formatPlace(stops[0].place)} is booked with ${manifest.vehicle.label}`;
-    return [{ text, isBooking: true }];
-  }
-  return [
-    ...describeVehicleChange(`${rider.name}'s trip`, previous.manifest, manifest),
-    ...describeDriverChange(rider.name, previous.manifest, manifest),
-    ...describeStopChanges(rider.name, previous.stops, stops, organization),
-  ];
+  const { rider, stops } = current ?? previous;
+  const tripPhrases = describeTripChange(previous, current, organization);
+  const stopPhrases =
+    previous && current ? describeStopChanges(rider.name, previous.stops, stops, organization) : [];
+  return [...addStopDate(tripPhrases, stops[0], organization), ...stopPhrases];
 }
 
 function describeStopCountChange(manifestName, previousManifest, manifest, organization) {
