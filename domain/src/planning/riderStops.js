@@ -9,9 +9,13 @@ import { estimateLegMinutes, listVisits } from './visits.js';
 
 const DEFAULT_PLACE_FIELDS = { pickup: 'defaultPickup', dropoff: 'defaultDropoff' };
 
+export function getDefaultPlace(rider, stopType) {
+  return rider[DEFAULT_PLACE_FIELDS[stopType]];
+}
+
 /** Lists the stop types, of 'pickup' and 'dropoff', for which `rider` has no default place. */
 export function listMissingDefaultPlaces(rider) {
-  return STOP_TYPES.filter((type) => !rider[DEFAULT_PLACE_FIELDS[type]]);
+  return STOP_TYPES.filter((type) => !getDefaultPlace(rider, type));
 }
 
 /**
