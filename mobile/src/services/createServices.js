@@ -1,4 +1,5 @@
 import { createApi } from './api';
+import { createDriverServices } from './driver/createDriverServices';
 import { createHttpClient } from './httpClient';
 import { createLivePositions } from './livePositions';
 import { createPersistOptions, createQueryClient } from './queryClient';
@@ -18,15 +19,18 @@ export function createServices({ adapters, apiUrl }) {
     persistOptions: createPersistOptions(adapters),
   };
   const livePositions = createLivePositions(core);
+  const { stopDriverServices, ...driverServices } = createDriverServices(core);
   syncQueryCache(core);
   sessionStore.restoreSession();
 
   return {
     ...core,
+    ...driverServices,
     livePositions,
 
     /** Stops the socket and every timer, as the end of the process would. */
     stopServices() {
+      stopDriverServices();
       core.realtime.closeSocket();
       core.queryClient.clear();
     },
