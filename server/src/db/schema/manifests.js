@@ -69,7 +69,15 @@ export const manifests = pgTable(
     isActive: boolean().notNull(),
   },
   (table) => [
-    index().on(table.orgId, table.date),
+    index('manifests_list_index').on(
+      table.orgId,
+      table.date,
+      sql`coalesce(first_stop_at, 'infinity')`,
+      table.id,
+    ),
+    index('manifests_span_index')
+      .using('gist', table.orgId, sql`tstzrange(span_start, span_end)`)
+      .where(sql`status in ('scheduled', 'in_progress', 'completed')`),
     index().on(table.driverId, table.date),
     index().on(table.vehicleId, table.date),
     index().on(table.scheduleId, table.scheduleDate),
