@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import {
   addDriver,
   addDriverRecord,
+  addStaffMember,
   createAccount,
   createProvider,
   generateEmail,
@@ -104,6 +105,15 @@ test('a revoked invitation is refused', async () => {
   const { provider, invitee, invitation, path } = await createInvitationScenario();
 
   await provider.admin.api.delete(path);
+
+  assertRefusal(await acceptInvitation(invitee, invitation), 404, 'invalid_invitation');
+});
+
+test('removing a staff member revokes their unused invitation', async () => {
+  const { provider, invitee, invitation } = await createInvitationScenario({ role: 'dispatcher' });
+  const { membership } = await addStaffMember(provider, 'admin', { account: invitee });
+
+  await provider.admin.api.delete(`${provider.path}/memberships/${membership.id}`);
 
   assertRefusal(await acceptInvitation(invitee, invitation), 404, 'invalid_invitation');
 });

@@ -4,6 +4,7 @@ import { containsText } from '../db/queryHelpers.js';
 import {
   drivers,
   guardianLinks,
+  invitations,
   linkRequests,
   memberships,
   notifications,
@@ -160,6 +161,11 @@ async function removeMember(transaction, member) {
     );
   }
   await endMembership(transaction, member);
+  if (!STAFF_ROLES.includes(member.role)) return;
+  // An unused invitation would give a removed staff member their access back.
+  await transaction.database
+    .delete(invitations)
+    .where(and(eq(invitations.orgId, member.orgId), eq(invitations.email, member.user.email)));
 }
 
 export function deleteMembership(context, orgId, membershipId) {
