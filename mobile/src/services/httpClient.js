@@ -14,7 +14,12 @@ export function createHttpClient({ apiUrl, sessionStore }) {
   });
 
   client.interceptors.response.use(
-    (response) => response.data,
+    (response) => {
+      // The API serves no HTML, so such a page comes from a captive portal.
+      if (response.headers['content-type']?.startsWith('text/html'))
+        throw normalizeRequestError({});
+      return response.data;
+    },
     async (axiosError) => {
       const error = normalizeRequestError(axiosError);
       // A late 401 for an earlier session must not end the current one.

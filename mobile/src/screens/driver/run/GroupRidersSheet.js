@@ -1,0 +1,32 @@
+import { formatCount } from '@ridebell/domain';
+import ListRow from '../../../components/display/ListRow';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import ModalSheet from '../../../components/sheets/ModalSheet';
+import { formatRiderNeeds } from '../stopText';
+import RiderAvatar from './RiderAvatar';
+
+export default function GroupRidersSheet({ manifest, onClose }) {
+  const { riders, peakPassengerCount, vehicle } = manifest;
+  return (
+    <ModalSheet
+      title={formatCount(peakPassengerCount, 'rider')}
+      subtitle={`${vehicle.label} · ${riders.length} listed by name`}
+      onClose={onClose}
+    >
+      <ScrollContent>
+        {riders.length === 0 && (
+          <EmptyState icon="people-outline" tone="neutral" title="This group has no rider list" />
+        )}
+        {riders.map((rider) => (
+          <ListRow
+            key={rider.id}
+            leading={<RiderAvatar rider={rider} />}
+            title={rider.name}
+            subtitle={formatRiderNeeds({ rider })}
+          />
+        ))}
+      </ScrollContent>
+    </ModalSheet>
+  );
+}

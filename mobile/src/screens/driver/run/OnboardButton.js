@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import SpringPressable from '../../../components/controls/SpringPressable';
+import Icon from '../../../components/display/Icon';
+import StatusChip from '../../../components/display/StatusChip';
+import { spacing, touchTargets } from '../../../styles/tokens';
+import { getManifestStatusStyle } from '../../../utils/statusStyles';
+import GroupRidersSheet from './GroupRidersSheet';
+import OnboardSheet from './OnboardSheet';
+
+/** The header's chip: the count on board, or a group's status. It opens the list of those riders. */
+export default function OnboardButton({ manifest, onRecord }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { kind, isActive, onboardCount } = manifest;
+  const isGroup = kind === 'group';
+  if (!isActive && !isGroup) return <StatusChip {...getManifestStatusStyle(manifest)} />;
+
+  const Sheet = isGroup ? GroupRidersSheet : OnboardSheet;
+  const chipStyle = isGroup
+    ? getManifestStatusStyle(manifest)
+    : { label: `${onboardCount} on board`, tone: onboardCount > 0 ? 'success' : 'neutral' };
+  return (
+    <>
+      <SpringPressable
+        accessibilityLabel={`${chipStyle.label}. Show riders`}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <StatusChip {...chipStyle} />
+        <Icon name="chevron-down" tone="neutral" size={14} />
+      </SpringPressable>
+      {isOpen && <Sheet manifest={manifest} onRecord={onRecord} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tinyGap,
+    minHeight: touchTargets.standard,
+  },
+});

@@ -1,0 +1,3 @@
+export function createUndoEvents(targetEvents) {
+  return targetEvents.map((event) => ({ kind: 'undo_event', targetEventId: event.id }));
+}
