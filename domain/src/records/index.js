@@ -1,1 +1,3 @@
+export * from './coordinateText.js';
+export * from './placeFormSchema.js';
 export * from './recordSchemas.js';

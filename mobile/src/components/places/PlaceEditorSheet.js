@@ -1,0 +1,91 @@
+import { LIMITS } from '@ridebell/domain';
+import { useState } from 'react';
+import FormTextField from '../forms/FormTextField';
+import SubmitButton from '../forms/SubmitButton';
+import ScrollContent from '../layout/ScrollContent';
+import ModalSheet from '../sheets/ModalSheet';
+import PinMap from './PinMap';
+import PinSources from './PinSources';
+import UsedPlaceSheet from './UsedPlaceSheet';
+import { usePlaceForm } from './usePlaceForm';
+
+/**
+ * Edits `place`, which may be null. It awaits `onSave(place)` and then closes, or shows what that
+ * throws. With `isAddressFixed`, only the pin can change.
+ */
+export default function PlaceEditorSheet({
+  title,
+  subtitle,
+  place,
+  isPinRequired = false,
+  isAddressFixed = false,
+  onSave,
+  onClose,
+}) {
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  const form = usePlaceForm({
+    place,
+    isPinRequired,
+    isAddressFixed,
+    async onSubmit(editedPlace) {
+      await onSave(editedPlace);
+      onClose();
+    },
+  });
+
+  return (
+    <>
+      <ModalSheet
+        title={title}
+        subtitle={subtitle}
+        isTall
+        hasUnsavedChanges={form.isDirty}
+        footer={<SubmitButton form={form} label={isAddressFixed ? 'Save pin' : 'Save place'} />}
+        onClose={onClose}
+      >
+        <ScrollContent>
+          {!isAddressFixed && (
+            <>
+              <FormTextField
+                form={form}
+                name="address"
+                label="Address"
+                placeholder="Street and number"
+                autoCapitalize="words"
+                autoComplete="off"
+                autoCorrect={false}
+                nextField="label"
+                onChangeText={form.enterAddress}
+              />
+              <FormTextField
+                form={form}
+                name="label"
+                label="Place name (optional)"
+                placeholder="Such as a school or a clinic"
+                autoCapitalize="words"
+                onSubmitEditing={undefined}
+              />
+            </>
+          )}
+          <PinMap form={form} />
+          <PinSources form={form} onChoosePlace={() => setIsChoosingPlace(true)} />
+          <FormTextField
+            form={form}
+            name="coordinates"
+            label="Coordinates"
+            placeholder="Paste coordinates or a maps link"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={LIMITS.notesLength}
+            selectTextOnFocus
+            onChangeText={(text) => form.enterCoordinates(text)}
+            onSubmitEditing={undefined}
+          />
+        </ScrollContent>
+      </ModalSheet>
+      {isChoosingPlace && (
+        <UsedPlaceSheet onChoose={form.chooseUsedPlace} onClose={() => setIsChoosingPlace(false)} />
+      )}
+    </>
+  );
+}
