@@ -13,5 +13,6 @@ export const LIMITS = {
   scheduleDays: 366,
   importFileBytes: 10 * 1024 * 1024,
   importRowCount: 50_000,
+  importColumnCount: 500,
   tripLogStopCount: 100_000,
 };

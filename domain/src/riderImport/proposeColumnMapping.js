@@ -15,7 +15,8 @@ const RIDER_QUALIFIERS = [
   'participant',
   'camper',
 ];
-const PICKUP_QUALIFIERS = ['pickup', 'pu', 'origin', 'from'];
+const CLIENT_QUALIFIERS = ['client', 'payer', 'sponsor'];
+const PICKUP_QUALIFIERS = ['pickup', 'pu', 'origin', 'from', 'stop', 'busstop'];
 const HOME_QUALIFIERS = [
   'home',
   'residence',
@@ -24,18 +25,20 @@ const HOME_QUALIFIERS = [
   ...RIDER_QUALIFIERS.flatMap((qualifier) => [qualifier, `${qualifier}home`]),
   '',
 ];
-const BUS_STOP_QUALIFIERS = ['stop', 'busstop'];
 const DROPOFF_QUALIFIERS = ['dropoff', 'do', 'drop', 'destination', 'dest', 'to'];
 const INSTITUTION_QUALIFIERS = ['school', 'assignedschool', 'facility', 'clinic'];
 
-const PLACE_PART_NOUNS = {
-  Address:
-    'address streetaddress address1 addressline1 streetaddress1 street street1 streetname addressstreet fulladdress addr addr1',
+const LABEL_NOUNS = 'placename name label';
+const ADDRESS_NOUNS =
+  'address streetaddress address1 addressline1 streetaddress1 street street1 streetname addressstreet fulladdress addr addr1';
+const ADDRESS_PART_NOUNS = {
   HouseNumber: 'housenumber houseno streetnumber streetno',
   Unit: 'address2 addressline2 streetaddress2 street2 addr2 apartment apt aptnumber unit suite',
   City: 'city town suburb addresscity',
   State: 'state province addressstate',
   PostalCode: 'zip zipcode postalcode postcode addresszip addresszipcode addresspostalcode',
+};
+const PIN_PART_NOUNS = {
   Lat: 'latitude lat addresslatitude addresslat',
   Lng: 'longitude lng lon long addresslongitude addresslng addresslon',
   Coordinates: 'coordinates latlng latlon latlong latitudelongitude gps',
@@ -55,9 +58,16 @@ function normalizeHeader(header) {
     .replace(/[^\p{L}\d]/gu, '');
 }
 
-/** Lists each qualifier joined to each of the space-separated `nouns`. */
-function listAliases(qualifiers, nouns) {
-  return qualifiers.flatMap((qualifier) => nouns.split(' ').map((noun) => qualifier + noun));
+/**
+ * Returns `findHeader(qualifiers, nouns)`, which finds the header that is a qualifier followed by
+ * one of the space-separated `nouns`, or without `nouns` a qualifier alone.
+ */
+function createHeaderFinder(headers) {
+  const headerByAlias = new Map(headers.map((header) => [normalizeHeader(header), header]));
+  return (qualifiers, nouns = '') =>
+    qualifiers
+      .flatMap((qualifier) => nouns.split(' ').map((noun) => headerByAlias.get(qualifier + noun)))
+      .find(Boolean);
 }
 
 function matchName(findHeader, qualifiers) {
@@ -74,13 +84,13 @@ function matchName(findHeader, qualifiers) {
 
 function matchIdentity(findHeader) {
   const findId = (qualifiers) =>
-    findHeader([''], 'externalid sisid') ??
+    findHeader(['external', 'sis'], 'id') ??
     findHeader(qualifiers, 'id idnumber number no') ??
     findHeader([''], 'id idnumber sourcedid localid medicaidid medicaidnumber mrn');
   const riderName = [
     matchName(findHeader, RIDER_QUALIFIERS),
     matchName(findHeader, [...RIDER_QUALIFIERS, '']),
-    { name: findHeader(RIDER_QUALIFIERS, '') },
+    { name: findHeader(RIDER_QUALIFIERS) },
   ].find(hasNameColumns);
   // Para-transit rosters call the rider a client.
   const clientName = matchName(findHeader, ['client']);
@@ -90,59 +100,52 @@ function matchIdentity(findHeader) {
   return {
     ...riderName,
     externalId: findId(RIDER_QUALIFIERS),
-    client: findHeader(['client', 'payer', 'sponsor', ...INSTITUTION_QUALIFIERS], 'name '),
+    client:
+      findNameHeader(findHeader, CLIENT_QUALIFIERS) ??
+      findNameHeader(findHeader, INSTITUTION_QUALIFIERS),
   };
 }
 
-function matchPlaceParts(findHeader, qualifiers) {
-  const parts = Object.fromEntries(
-    Object.entries(PLACE_PART_NOUNS).map(([part, nouns]) => [part, findHeader(qualifiers, nouns)]),
-  );
-  const { Address, Lat, Lng, Coordinates } = parts;
+/** Finds a header such as 'School Name' or 'School'. */
+function findNameHeader(findHeader, qualifiers) {
+  return findHeader(qualifiers, 'name') ?? findHeader(qualifiers);
+}
+
+function matchPlaceParts(findHeader, qualifiers, addressHeader) {
   // A city or ZIP code without a street is not an address.
-  return Address ? parts : { Lat, Lng, Coordinates };
+  const nounsByPart = addressHeader ? { ...ADDRESS_PART_NOUNS, ...PIN_PART_NOUNS } : PIN_PART_NOUNS;
+  const entries = Object.entries(nounsByPart).map(([part, nouns]) => [
+    part,
+    findHeader(qualifiers, nouns),
+  ]);
+  return { Address: addressHeader, ...Object.fromEntries(entries) };
 }
 
-function hasMatch(parts) {
-  return Object.values(parts).some(Boolean);
-}
-
-// All parts of a place have qualifiers of one list, so that 'Home ZIP' never completes 'PU Address'.
 function matchPickup(findHeader) {
-  const Label = findHeader([...PICKUP_QUALIFIERS, ...BUS_STOP_QUALIFIERS], 'placename name label');
-  const location = findHeader(['pickup', 'origin'], 'location ');
-  const qualifierLists = [PICKUP_QUALIFIERS, HOME_QUALIFIERS, BUS_STOP_QUALIFIERS];
-  const qualifiers = location
-    ? PICKUP_QUALIFIERS
-    : (qualifierLists.find((list) => matchPlaceParts(findHeader, list).Address) ?? HOME_QUALIFIERS);
-  const parts = matchPlaceParts(findHeader, [...PICKUP_QUALIFIERS, ...qualifiers]);
-  // An unqualified 'City' or 'Latitude' belongs to the pickup unless the file has a home address too.
-  const hasHomeAddress = matchPlaceParts(findHeader, HOME_QUALIFIERS).Address;
-  const completeParts = hasHomeAddress
-    ? parts
-    : matchPlaceParts(findHeader, [...PICKUP_QUALIFIERS, ...qualifiers, '']);
-  return withLocation({ ...completeParts, Label }, location);
+  const Label = findHeader(PICKUP_QUALIFIERS, LABEL_NOUNS);
+  const pickupAddress = findHeader(PICKUP_QUALIFIERS, `${ADDRESS_NOUNS} location`);
+  const homeAddress = findHeader(HOME_QUALIFIERS, ADDRESS_NOUNS);
+  // In a file with both addresses, 'City' and 'Latitude' describe the home.
+  const qualifiers =
+    pickupAddress && homeAddress ? PICKUP_QUALIFIERS : [...PICKUP_QUALIFIERS, ...HOME_QUALIFIERS];
+  const address = pickupAddress ?? homeAddress ?? findHeader(['pickup', 'origin']);
+  return { Label, ...matchPlaceParts(findHeader, qualifiers, address) };
 }
 
 function matchDropoff(findHeader) {
-  const dropoffParts = withLocation(
-    {
-      ...matchPlaceParts(findHeader, DROPOFF_QUALIFIERS),
-      Label: findHeader(DROPOFF_QUALIFIERS, 'placename name label'),
-    },
-    findHeader(['dropoff', 'destination'], 'location '),
-  );
+  const hasMatch = (parts) => Object.values(parts).some(Boolean);
+  const address =
+    findHeader(DROPOFF_QUALIFIERS, `${ADDRESS_NOUNS} location`) ??
+    findHeader(['dropoff', 'destination']);
+  const dropoffParts = {
+    Label: findHeader(DROPOFF_QUALIFIERS, LABEL_NOUNS),
+    ...matchPlaceParts(findHeader, DROPOFF_QUALIFIERS, address),
+  };
   if (hasMatch(dropoffParts)) return dropoffParts;
-  const institutionParts = matchPlaceParts(findHeader, INSTITUTION_QUALIFIERS);
+  const institutionAddress = findHeader(INSTITUTION_QUALIFIERS, ADDRESS_NOUNS);
+  const institutionParts = matchPlaceParts(findHeader, INSTITUTION_QUALIFIERS, institutionAddress);
   if (!hasMatch(institutionParts)) return {};
-  return { ...institutionParts, Label: findHeader(INSTITUTION_QUALIFIERS, 'name ') };
-}
-
-/** A header such as 'Destination' is the address, or the place name beside an address column. */
-function withLocation(parts, locationHeader) {
-  return parts.Address
-    ? { ...parts, Label: parts.Label ?? locationHeader }
-    : { ...parts, Address: locationHeader };
+  return { Label: findNameHeader(findHeader, INSTITUTION_QUALIFIERS), ...institutionParts };
 }
 
 function listPlaceEntries(prefix, parts) {
@@ -151,9 +154,7 @@ function listPlaceEntries(prefix, parts) {
 
 /** Returns the column mapping of the `headers` that are known names of a field. */
 export function proposeColumnMapping(headers) {
-  const headerByAlias = new Map(headers.map((header) => [normalizeHeader(header), header]));
-  const findHeader = (qualifiers, nouns) =>
-    headerByAlias.get(listAliases(qualifiers, nouns).find((alias) => headerByAlias.has(alias)));
+  const findHeader = createHeaderFinder(headers);
   const entries = [
     ...Object.entries(matchIdentity(findHeader)),
     ...Object.entries(DETAIL_NOUNS).map(([field, nouns]) => [

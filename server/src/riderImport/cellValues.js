@@ -1,6 +1,6 @@
 import { normalizePastedText, normalizeSearchText } from '@ridebell/domain';
 
-const PLACEHOLDER_PATTERN = /^(#?n\/a|na|null|none|unknown|tbd|[-–—?]+)$/i;
+const PLACEHOLDER_PATTERN = /^(#?n\/a|na|nan|null|none|unknown|tbd|[-–—?]+)$/i;
 const WHEELCHAIR_YES_PATTERN =
   /^(y|yes|t|true|1|x|✓|✔|si|oui|ja|wc|w\/c|wav|((manual|power|electric) )?wheel ?chair)$/;
 const WHEELCHAIR_NO_PATTERN = /^(n|no|f|false|0|non|nein|amb|ambulatory|walker|cane)$/;
@@ -25,13 +25,22 @@ export function toSingleLine(text) {
   return text.replace(/\s+/g, ' ');
 }
 
+export function joinFilled(texts, separator) {
+  return texts.filter(Boolean).join(separator);
+}
+
+/** Some exporters write the integer 2 as '2.0'. */
+export function removeZeroFraction(text) {
+  return text.replace(/^(\d+)[.,]0{1,2}$/, '$1');
+}
+
 export function isPlaceholder(text) {
   return PLACEHOLDER_PATTERN.test(text);
 }
 
 /** Returns true or false, or null for an unknown word. */
 export function parseWheelchairFlag(text) {
-  const word = normalizeSearchText(text);
+  const word = normalizeSearchText(removeZeroFraction(text));
   if (WHEELCHAIR_YES_PATTERN.test(word)) return true;
   return WHEELCHAIR_NO_PATTERN.test(word) ? false : null;
 }
@@ -58,7 +67,7 @@ export function splitCoordinates(text) {
 
 /** Restores the leading zeros that a spreadsheet drops when it stores a ZIP code as a number. */
 export function formatPostalCode(text, timeZone) {
-  const digits = text.match(/^'?(\d{3,5}|\d{7,9})(\.0+)?$/)?.[1];
+  const digits = removeZeroFraction(text).match(/^'?(\d{3,5}|\d{7,9})$/)?.[1];
   if (!digits || !ZIP_CODE_TIME_ZONE_PATTERN.test(timeZone)) return text;
   if (digits.length <= 5) return digits.padStart(5, '0');
   return `${digits.slice(0, -4).padStart(5, '0')}-${digits.slice(-4)}`;

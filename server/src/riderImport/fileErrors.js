@@ -18,6 +18,11 @@ export function createRowCountError() {
   return new HttpError(413, 'too_many_rows', message);
 }
 
+export function createColumnCountError() {
+  const message = `A file can have at most ${LIMITS.importColumnCount} columns. Remove those that you don't need.`;
+  return new HttpError(413, 'too_many_columns', message);
+}
+
 export function createUnreadableFileError(message) {
   return new HttpError(400, 'unreadable_file', message);
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { iterateBatches } from '../db/batches.js';
 import { defineBulkInsert } from '../db/queryHelpers.js';
 import { clients, riders } from '../db/schema/index.js';
@@ -7,7 +8,9 @@ import { createSearchFields } from '../records/recordQueries.js';
 import { saveRiderChanges } from '../records/saveRiderChanges.js';
 import { createImportReport } from './importReport.js';
 import { planImport } from './planImport.js';
-import { readFileInWorker } from './readFileInWorker.js';
+import { readFileInChildProcess } from './readFileInChildProcess.js';
+
+const LARGE_IMPORT_RIDER_COUNT = 1000;
 
 const insertClients = defineBulkInsert(clients);
 
@@ -33,17 +36,30 @@ async function createClients(database, orgId, newClients) {
   }
 }
 
-/** Imports all riders of a file in one transaction, or none if the report has `rowErrors`. */
-export async function importRiders(context, organization, { bytes, columnMapping, isDryRun }) {
-  const { id: orgId, timeZone } = organization;
-  const file = await readFileInWorker({ bytes, columnMapping, timeZone });
-  if (isDryRun) return createImportReport(file, await planFile(context, orgId, file));
+/** Until its statistics are current, PostgreSQL sorts all of an organization's riders for each page. */
+async function analyzeRiders(database) {
+  await database.execute(sql`analyze (skip_locked) riders (org_id, deleted_at, search_text)`);
+}
 
-  return runWithOrganizationLock(context, orgId, async (transaction) => {
-    const plan = await planFile(transaction, orgId, file);
+function storeFile(context, organization, file) {
+  return runWithOrganizationLock(context, organization.id, async (transaction) => {
+    const plan = await planFile(transaction, organization.id, file);
     const report = createImportReport(file, plan);
     if (report.rowErrorCount > 0) return report;
-    await createClients(transaction.database, orgId, plan.clientIndex.newClients);
-    return { ...report, ...(await saveRiderChanges(transaction, organization, plan.changes)) };
+    await createClients(transaction.database, organization.id, plan.clientIndex.newClients);
+    const effects = await saveRiderChanges(transaction, organization, plan.changes);
+    if (report.createdCount >= LARGE_IMPORT_RIDER_COUNT) await analyzeRiders(transaction.database);
+    return { ...report, ...effects };
   });
+}
+
+/** Imports all riders of a file in one transaction, or none if the report has `rowErrors`. */
+export async function importRiders(context, organization, { bytes, columnMapping, isDryRun }) {
+  const file = await readFileInChildProcess({
+    bytes,
+    columnMapping,
+    timeZone: organization.timeZone,
+  });
+  if (!isDryRun) return storeFile(context, organization, file);
+  return createImportReport(file, await planFile(context, organization.id, file));
 }

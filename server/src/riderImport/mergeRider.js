@@ -1,16 +1,31 @@
 import { hasCoordinates, isSamePlace, RIDER_PLACES } from '@ridebell/domain';
 import { normalizeAddress } from './addressKeys.js';
 import { toSingleLine } from './cellValues.js';
-import { isEquivalentId } from './riderIndex.js';
+import { normalizeExternalId } from './riderIndex.js';
 
 const COORDINATES_ONLY_LABEL = 'Map pin';
 
 /** Compares by the most exact text that `filePlace` has. Coordinates alone contradict no address. */
 function hasSameAddress(place, filePlace) {
   const textField = ['address', 'label'].find((field) => filePlace[field]);
-  return (
-    !textField || normalizeAddress(place[textField]) === normalizeAddress(filePlace[textField])
+  if (!textField || place[textField] === filePlace[textField]) return true;
+  return normalizeAddress(place[textField]) === normalizeAddress(filePlace[textField]);
+}
+
+function hasSamePin(place, filePlace) {
+  return hasCoordinates(place) && isSamePlace(place, filePlace);
+}
+
+/**
+ * Someone who types a new street into a row rarely clears the old coordinates beside it. An address
+ * that only gains or loses a part, such as its ZIP code, is still at those coordinates.
+ */
+function isStalePin(oldPlace, filePlace) {
+  if (!hasSamePin(oldPlace, filePlace) || !oldPlace.address) return false;
+  const [oldStreet, newStreet] = [oldPlace, filePlace].map(
+    ({ address }) => ` ${normalizeAddress(address.split(',')[0])} `,
   );
+  return !oldStreet.includes(newStreet) && !newStreet.includes(oldStreet);
 }
 
 function createPlace(filePlace, pinIndex) {
@@ -27,10 +42,13 @@ function mergePlace({ storedPlace, filePlace, previousFilePlace }, pinIndex) {
   if (!storedPlace) return createPlace(filePlace, pinIndex);
   if (!hasSameAddress(storedPlace, filePlace)) {
     const isRepeatedAddress = previousFilePlace && hasSameAddress(previousFilePlace, filePlace);
-    return isRepeatedAddress ? storedPlace : createPlace(filePlace, pinIndex);
+    if (isRepeatedAddress) return storedPlace;
+    const hasStalePin = [storedPlace, previousFilePlace].some((place) =>
+      isStalePin(place, filePlace),
+    );
+    return createPlace(hasStalePin ? { ...filePlace, lat: null, lng: null } : filePlace, pinIndex);
   }
-  const isRepeatedPin = previousFilePlace && isSamePlace(previousFilePlace, filePlace);
-  const keepsPin = hasCoordinates(storedPlace) && (isRepeatedPin || !hasCoordinates(filePlace));
+  const keepsPin = !hasCoordinates(filePlace) || hasSamePin(previousFilePlace, filePlace);
   const { lat, lng } = keepsPin ? storedPlace : filePlace;
   return {
     label: mergeText(storedPlace.label, filePlace.label),
@@ -49,7 +67,8 @@ function mergeText(storedText, fileText) {
 
 function mergeExternalId(storedId, fileId) {
   if (!fileId) return storedId;
-  return storedId && isEquivalentId(storedId, fileId) ? storedId : fileId;
+  const isSameId = storedId && normalizeExternalId(storedId) === normalizeExternalId(fileId);
+  return isSameId ? storedId : fileId;
 }
 
 /** Returns `rider` with a row's `values`. An empty or unmapped cell leaves its field unchanged. */

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { normalizeSearchText } from '@ridebell/domain';
 import { iterateBatches } from '../db/batches.js';
 import { createClientIndex } from './clientIndex.js';
 import { mergeRider } from './mergeRider.js';
 import { createPinIndex } from './pinIndex.js';
-import { createRiderIndex, getNameAndAddressKey } from './riderIndex.js';
+import { createRiderIndex, getNameAndAddressKey, getPickupKey } from './riderIndex.js';
 
 function createEmptyRider() {
   return {
     id: randomUUID(),
+    name: '',
     externalId: null,
     clientId: null,
     needs: null,
@@ -16,6 +18,7 @@ function createEmptyRider() {
     defaultEscortCount: 0,
     defaultPickup: null,
     defaultDropoff: null,
+    importedPlaces: null,
   };
 }
 
@@ -32,7 +35,19 @@ function getIdentityKey(values, matchedRider) {
   return values.externalId ? `externalId:${values.externalId}` : getNameAndAddressKey(values);
 }
 
-function findMatchError({ name, externalId }, { matches, earlierRow, externalIdOwner }) {
+/**
+ * Two schools can use one ID for different riders. Overwriting one with the other would show a
+ * rider's name and address to the other's guardians.
+ */
+function describesAnotherPerson(values, rider) {
+  const listNameWords = ({ name }) => normalizeSearchText(name).split(/[ ,-]+/);
+  if (listNameWords(values).some((word) => listNameWords(rider).includes(word))) return false;
+  const [filePickupKey, storedPickupKey] = [values, rider].map(getPickupKey);
+  return Boolean(filePickupKey && storedPickupKey) && filePickupKey !== storedPickupKey;
+}
+
+function findMatchError(values, { matches, earlierRow, externalIdOwner }) {
+  const { name, externalId } = values;
   if (matches.length > 1) {
     return `${matches.length} of your riders match ${name}. Give each an ID, in the app and in the file`;
   }
@@ -44,6 +59,9 @@ function findMatchError({ name, externalId }, { matches, earlierRow, externalIdO
   }
   if (externalIdOwner && externalIdOwner !== matches[0]) {
     return `${externalIdOwner.name} already has ID ${externalId}`;
+  }
+  if (matches[0] && describesAnotherPerson(values, matches[0])) {
+    return `${name} has the ID of ${matches[0].name}, who has another address. Change the ID, or rename the rider in the app if they are the same person`;
   }
   return null;
 }

@@ -1,25 +1,60 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
-import { createUnreadableFileError } from './fileErrors.js';
-import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from './headerRow.js';
+import { createRowCountError, createUnreadableFileError } from './fileErrors.js';
+import {
+  countFilledCells,
+  countKnownHeaders,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_TABLE_ROW_COUNT,
+} from './headerRow.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// A spreadsheet app can save this many rows, however few of them are filled.
+const MAX_SPREADSHEET_ROW_COUNT = 1_048_576;
+const DELIMITER_SAMPLE_LENGTH = 100_000;
 // NUL marks binary data. The prefixes are those of PDF, HTML, XML, JSON and RTF.
-const OTHER_FORMAT_PATTERN = /\0|^\s*(%PDF|<[!?a-z]|\[?\s*\{)/i;
+const OTHER_FORMAT_PATTERN = /\0|^(%PDF|<[!?a-z]|\[?\s*\{)/i;
 
-// Papa Parse picks the delimiter with the steadiest cell count, which a title row or decimal commas
-// mislead. Its guess applies only when no delimiter gives a known header.
+/**
+ * Picks the delimiter that gives the most known headers, and among those the one that splits the
+ * most rows. Papa Parse's own guess needs a steady cell count, which a title row breaks.
+ */
 function detectDelimiter(text) {
-  const parseFirstRows = (options) =>
-    Papa.parse(text, { preview: HEADER_SEARCH_ROW_COUNT, skipEmptyLines: 'greedy', ...options });
-  const matchCounts = DELIMITERS.map((delimiter) =>
-    Math.max(0, ...parseFirstRows({ delimiter }).data.map(countKnownHeaders)),
+  const candidates = DELIMITERS.map((delimiter) => {
+    const { data: rows } = Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    return {
+      delimiter,
+      matchCount: Math.max(0, ...rows.map(countKnownHeaders)),
+      splitRowCount: rows.filter((cells) => cells.length > 1).length,
+    };
+  });
+  candidates.sort(
+    (first, second) =>
+      second.matchCount - first.matchCount || second.splitRowCount - first.splitRowCount,
   );
-  const maxMatchCount = Math.max(...matchCounts);
-  return maxMatchCount > 0
-    ? DELIMITERS[matchCounts.indexOf(maxMatchCount)]
-    : parseFirstRows({ delimitersToGuess: DELIMITERS }).meta.delimiter;
+  return candidates[0].delimiter;
+}
+
+function parseRows(text, delimiter) {
+  const table = [];
+  let filledRowCount = 0;
+  Papa.parse(text, {
+    delimiter,
+    step({ data: cells, errors }) {
+      table.push(cells);
+      if (countFilledCells(cells) > 0) filledRowCount += 1;
+      if (filledRowCount > MAX_TABLE_ROW_COUNT || table.length > MAX_SPREADSHEET_ROW_COUNT) {
+        throw createRowCountError();
+      }
+      if (errors.length > 0) {
+        throw createUnreadableFileError(
+          `Row ${table.length} has a quotation mark (") that is not closed at the end of its cell.`,
+        );
+      }
+    },
+  });
+  return table;
 }
 
 /** Reads CSV or TSV bytes as rows of text cells. Empty rows are kept, so indexes give row numbers. */
@@ -32,11 +67,5 @@ export function readDelimitedText(bytes) {
       'This is not a CSV, TSV or .xlsx file. Open it in a spreadsheet app and save it as .xlsx or CSV UTF-8.',
     );
   }
-  const { data, errors } = Papa.parse(text.trimEnd(), { delimiter: detectDelimiter(text) });
-  if (errors.length > 0) {
-    throw createUnreadableFileError(
-      `Row ${errors[0].row + 1} has a quotation mark (") that is not closed at the end of its cell.`,
-    );
-  }
-  return data;
+  return parseRows(text.trimEnd(), detectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)));
 }

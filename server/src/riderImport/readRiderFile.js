@@ -6,7 +6,11 @@ import {
   proposeColumnMapping,
 } from '@ridebell/domain';
 import { cleanCell } from './cellValues.js';
-import { createRowCountError, createUnreadableFileError } from './fileErrors.js';
+import {
+  createColumnCountError,
+  createRowCountError,
+  createUnreadableFileError,
+} from './fileErrors.js';
 import { countFilledCells, findHeaderIndex, listHeaders } from './headerRow.js';
 import { parseRiderRow } from './parseRiderRow.js';
 import { readDelimitedText } from './readDelimitedText.js';
@@ -16,7 +20,6 @@ import { listSwappedPinErrors } from './swappedPins.js';
 const ZIP_SIGNATURE = '504b0304';
 // The container of both .xls files and password-protected .xlsx files.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
-const MAX_COLUMN_COUNT = 500;
 const SAMPLE_VALUE_COUNT = 3;
 const SAMPLED_ROW_COUNT = 200;
 
@@ -42,9 +45,7 @@ function splitTable(table) {
       : [],
   );
   if (dataRows.length > LIMITS.importRowCount) throw createRowCountError();
-  if (headerCells.length > MAX_COLUMN_COUNT) {
-    throw createUnreadableFileError(`A file can have at most ${MAX_COLUMN_COUNT} columns.`);
-  }
+  if (headerCells.length > LIMITS.importColumnCount) throw createColumnCountError();
   if (dataRows.length === 0) {
     throw createUnreadableFileError(
       'This file has no riders. Its first sheet needs a row of column names, then a row for each rider.',

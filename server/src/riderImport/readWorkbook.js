@@ -3,17 +3,17 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { HttpError } from '../http/errors.js';
 import {
+  createColumnCountError,
   createContentSizeError,
   createRowCountError,
   createUnreadableFileError,
 } from './fileErrors.js';
-import { HEADER_SEARCH_ROW_COUNT } from './headerRow.js';
+import { MAX_TABLE_ROW_COUNT } from './headerRow.js';
 
 // A sheet's XML takes several times the bytes of the same cells as CSV.
 const MAX_XML_BYTES = 6 * LIMITS.importFileBytes;
-const MAX_ROW_NUMBER = LIMITS.importRowCount + HEADER_SEARCH_ROW_COUNT;
-// Captures the row number of a cell with content. A cell that has only a style is self-closing.
-const FILLED_CELL_PATTERN = /<c r="[A-Z]+(\d+)"[^<>/]*>/g;
+// Captures the column and row of a cell with content. A cell that has only a style is self-closing.
+const FILLED_CELL_PATTERN = /<c r="([A-Z]+)(\d+)"[^<>/]*>/g;
 
 /** fflate allocates each entry's declared size and no more, so a false size can't exceed the limit. */
 function extractXmlEntries(bytes) {
@@ -28,9 +28,12 @@ function extractXmlEntries(bytes) {
   });
 }
 
-function assertRowLimit(xmlBytes) {
-  for (const [, rowNumber] of strFromU8(xmlBytes).matchAll(FILLED_CELL_PATTERN)) {
-    if (Number(rowNumber) > MAX_ROW_NUMBER) throw createRowCountError();
+/** Refuses a sheet that is too long or wide, far faster than parsing it would. */
+function assertSheetSize(xmlBytes) {
+  for (const [, columnLetters, rowNumber] of strFromU8(xmlBytes).matchAll(FILLED_CELL_PATTERN)) {
+    if (Number(rowNumber) > MAX_TABLE_ROW_COUNT) throw createRowCountError();
+    // AAA is column 703.
+    if (columnLetters.length > 2) throw createColumnCountError();
   }
 }
 
@@ -48,7 +51,7 @@ function formatCell(value) {
 export async function readWorkbook(bytes) {
   try {
     const entries = extractXmlEntries(bytes);
-    Object.values(entries).forEach(assertRowLimit);
+    Object.values(entries).forEach(assertSheetSize);
     // readSheet has no size limit, so it gets an archive of only the entries that were checked.
     const rows = await readSheet(Buffer.from(zipSync(entries, { level: 0 })));
     const table = rows.map((cells) => cells.map(formatCell));

@@ -2,53 +2,70 @@ import { listDistinct, normalizeSearchText } from '@ridebell/domain';
 import { normalizeAddress } from './addressKeys.js';
 
 const NO_ADDRESS = '';
-const ANY_ADDRESS = null;
+const ANY_ADDRESS = '#any';
 
-function createKey(name, address) {
-  return JSON.stringify([normalizeSearchText(name), address && normalizeAddress(address)]);
+function createKey(...parts) {
+  return parts.join('\n');
 }
 
-function getAddress(place) {
-  return place?.address || place?.label || NO_ADDRESS;
+/** Returns the normalized pickup address, or the place's name if it has none. */
+export function getPickupKey({ defaultPickup }) {
+  return normalizeAddress(defaultPickup?.address || defaultPickup?.label || NO_ADDRESS);
 }
 
-export function getNameAndAddressKey({ name, defaultPickup }) {
-  return createKey(name, getAddress(defaultPickup));
+export function getNameAndAddressKey(rider) {
+  return createKey(normalizeSearchText(rider.name), getPickupKey(rider));
 }
 
-/** Compares IDs without case, and without the leading zeros that a spreadsheet drops. */
-export function isEquivalentId(firstId, secondId) {
-  const normalizeId = (id) => id.replace(/^0+/, '').toLowerCase();
-  return normalizeId(firstId) === normalizeId(secondId);
+/** Removes case, and the leading zeros that a spreadsheet drops. */
+export function normalizeExternalId(externalId) {
+  return normalizeSearchText(externalId).replace(/^0+/, '');
+}
+
+function appendRider(ridersByKey, key, rider) {
+  if (!ridersByKey.has(key)) ridersByKey.set(key, []);
+  ridersByKey.get(key).push(rider);
 }
 
 /** An index of an organization's riders, in which the rows of a file are looked up. */
 export function createRiderIndex() {
   const riderById = new Map();
   const riderByExternalId = new Map();
-  const ridersByKey = new Map();
+  const ridersByNameAndId = new Map();
+  const ridersByNameAndAddress = new Map();
+  const ridersWithoutIdByNameAndAddress = new Map();
 
-  function listMatchesByName({ name, defaultPickup, externalId }) {
-    const address = getAddress(defaultPickup);
-    const hasCompatibleId = (rider) =>
-      !externalId || !rider.externalId || isEquivalentId(rider.externalId, externalId);
-    const listRidersAt = (riderAddress) =>
-      (ridersByKey.get(createKey(name, riderAddress)) ?? []).filter(hasCompatibleId);
-    const exactMatches = listRidersAt(address);
-    if (exactMatches.length > 0) return exactMatches;
+  function listMatchesByName(values) {
+    const nameKey = normalizeSearchText(values.name);
+    const addressKey = getPickupKey(values);
     // The name decides alone only if the row or the rider has no address.
-    return listRidersAt(address === NO_ADDRESS ? ANY_ADDRESS : NO_ADDRESS);
+    const fallbackKey = addressKey === NO_ADDRESS ? ANY_ADDRESS : NO_ADDRESS;
+    const findByAddress = (ridersByKey) =>
+      ridersByKey.get(createKey(nameKey, addressKey)) ??
+      ridersByKey.get(createKey(nameKey, fallbackKey)) ??
+      [];
+    if (!values.externalId) return findByAddress(ridersByNameAndAddress);
+    return (
+      ridersByNameAndId.get(createKey(nameKey, normalizeExternalId(values.externalId))) ??
+      findByAddress(ridersWithoutIdByNameAndAddress)
+    );
   }
 
   return {
     addRider(rider) {
+      const { externalId, importedPlaces } = rider;
+      const nameKey = normalizeSearchText(rider.name);
       riderById.set(rider.id, rider);
-      if (rider.externalId) riderByExternalId.set(rider.externalId, rider);
-      const importedPickup = rider.importedPlaces?.defaultPickup ?? rider.defaultPickup;
-      const addresses = [getAddress(rider.defaultPickup), getAddress(importedPickup), ANY_ADDRESS];
-      for (const key of listDistinct(addresses.map((address) => createKey(rider.name, address)))) {
-        if (!ridersByKey.has(key)) ridersByKey.set(key, []);
-        ridersByKey.get(key).push(rider);
+      if (externalId) {
+        riderByExternalId.set(externalId, rider);
+        appendRider(ridersByNameAndId, createKey(nameKey, normalizeExternalId(externalId)), rider);
+      }
+      // A rider who was moved to a corner stop is still found at the address of the last import.
+      const addressKeys = [getPickupKey(rider), getPickupKey({ ...rider, ...importedPlaces })];
+      for (const addressKey of listDistinct([...addressKeys, ANY_ADDRESS])) {
+        const key = createKey(nameKey, addressKey);
+        appendRider(ridersByNameAndAddress, key, rider);
+        if (!externalId) appendRider(ridersWithoutIdByNameAndAddress, key, rider);
       }
     },
 

@@ -1,5 +1,5 @@
 import { calculateDistanceMeters, hasCoordinates, RIDER_PLACES, sortBy } from '@ridebell/domain';
-import { formatSwappedPinMessage } from './parseRiderRow.js';
+import { formatSwappedPinMessage } from './readPlace.js';
 
 const SERVICE_AREA_RADIUS_METERS = 150_000;
 
