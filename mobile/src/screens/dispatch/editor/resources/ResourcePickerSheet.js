@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { calculateSpan, classifyResources, formatTimeRange, sortStops } from '@ridebell/domain';
 import { useMemo, useState } from 'react';
 import Section from '../../../../components/layout/Section';
@@ -33,6 +33,7 @@ export default function ResourcePickerSheet({
   onClose,
 }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const organization = useOrganization();
   const [search, setSearch] = useState('');
   // Placeholder data describes the plan's previous times.
@@ -43,11 +44,6 @@ export default function ResourcePickerSheet({
     const resources = classifyResources(plan, { ...availability, organization });
     return listResourceRows(resources[`${resourceType}s`], resourceType, search);
   }, [availability, organization, plan, resourceType, search]);
-
-  function openRecordEditor() {
-    onClose();
-    navigation.navigate('RecordEditor', { recordType: resourceType });
-  }
 
   function renderRow(row) {
     if (!row.resource) return <Section title={row.heading} />;
@@ -62,6 +58,8 @@ export default function ResourcePickerSheet({
     );
   }
 
+  // The sheet hides while the record editor is on top, and returns with the new record.
+  if (!isFocused) return null;
   return (
     <SearchSheet
       title={TITLES[resourceType]}
@@ -81,7 +79,7 @@ export default function ResourcePickerSheet({
           <NoRecordsState
             recordType={resourceType}
             isFiltered={search !== ''}
-            onAdd={openRecordEditor}
+            onAdd={() => navigation.navigate('RecordEditor', { recordType: resourceType })}
           />
         }
       />

@@ -1,0 +1,70 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { formatCount } from '@ridebell/domain';
+import { useState } from 'react';
+import PillButton from '../../../../components/controls/PillButton';
+import Banner from '../../../../components/feedback/Banner';
+import QueryList from '../../../../components/lists/QueryList';
+import SearchSheet from '../../../../components/sheets/SearchSheet';
+import { useRecordList } from '../../../../hooks/useRecords';
+import NoRecordsState from '../NoRecordsState';
+import RiderChoiceRow from './RiderChoiceRow';
+import RiderFilters from './RiderFilters';
+import { useRiderSelection } from './useRiderSelection';
+
+/** A multiple selection of at most `maxCount` riders. `lockedRiderIds` are on the trip already. */
+export default function RiderSelectionSheet({
+  initialRiders = [],
+  lockedRiderIds = [],
+  maxCount,
+  limitMessage,
+  formatConfirmLabel,
+  onConfirm,
+  ...sheetProps
+}) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [search, setSearch] = useState('');
+  const [client, setClient] = useState(null);
+  const query = useRecordList('rider', { search, clientId: client?.id });
+  const selection = useRiderSelection(query, { initialRiders, lockedRiderIds, maxCount });
+  const isOverLimit = selection.riders.length > maxCount;
+
+  const footer = (
+    <>
+      {isOverLimit && (
+        <Banner title={limitMessage} message={`Choose at most ${formatCount(maxCount, 'rider')}.`} />
+      )}
+      <PillButton
+        label={formatConfirmLabel(selection.riders.length)}
+        disabled={!selection.hasChanges || isOverLimit}
+        onPress={() => onConfirm(selection.riders)}
+      />
+    </>
+  );
+
+  // The sheet hides while the record editor is on top, and returns with its selection.
+  if (!isFocused) return null;
+  return (
+    <SearchSheet
+      {...sheetProps}
+      searchLabel="Search riders"
+      onSearch={setSearch}
+      filters={<RiderFilters client={client} onClientChange={setClient} selection={selection} />}
+      hasUnsavedChanges={selection.hasChanges}
+      footer={footer}
+    >
+      <QueryList
+        query={query}
+        canRefresh={false}
+        renderRow={(rider) => <RiderChoiceRow rider={rider} selection={selection} />}
+        emptyState={
+          <NoRecordsState
+            recordType="rider"
+            isFiltered={search !== '' || client !== null}
+            onAdd={() => navigation.navigate('RecordEditor', { recordType: 'rider' })}
+          />
+        }
+      />
+    </SearchSheet>
+  );
+}

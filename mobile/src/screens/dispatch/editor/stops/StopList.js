@@ -1,0 +1,40 @@
+import { getFirstStopDate, isRepeatingPlan } from '@ridebell/domain';
+import Column from '../../../../components/layout/Column';
+import PaddedList from '../PaddedList';
+import NoStopsCard from './NoStopsCard';
+import OccupancyChart from './OccupancyChart';
+import StopListHeader from './StopListHeader';
+import StopRow from './StopRow';
+import { openRowSheet } from './stopRows';
+
+export default function StopList({ editor, header }) {
+  const { plan, organization, stopRows } = editor;
+  const { vehicle } = editor.validation;
+  const firstStopDate = getFirstStopDate(plan.stops, organization.timeZone);
+  const hasPassengers = stopRows.some((row) => row.occupancy.passengerCount > 0);
+
+  return (
+    <PaddedList
+      items={stopRows}
+      header={
+        <Column gap="smallGap">
+          {header}
+          <StopListHeader editor={editor} />
+        </Column>
+      }
+      renderRow={(row) => (
+        <StopRow
+          row={row}
+          organization={organization}
+          firstStopDate={firstStopDate}
+          vehicle={vehicle}
+          isRepeating={isRepeatingPlan(plan)}
+          isLast={row === stopRows.at(-1)}
+          onPress={() => openRowSheet(editor, row)}
+        />
+      )}
+      emptyState={<NoStopsCard editor={editor} />}
+      footer={hasPassengers ? <OccupancyChart stopRows={stopRows} vehicle={vehicle} /> : null}
+    />
+  );
+}
