@@ -32,7 +32,10 @@ export default function RiderSelectionSheet({
   const footer = (
     <>
       {isOverLimit && (
-        <Banner title={limitMessage} message={`Choose at most ${formatCount(maxCount, 'rider')}.`} />
+        <Banner
+          title={limitMessage}
+          message={`Choose at most ${formatCount(maxCount, 'rider')}.`}
+        />
       )}
       <PillButton
         label={formatConfirmLabel(selection.riders.length)}

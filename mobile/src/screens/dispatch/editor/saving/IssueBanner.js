@@ -15,7 +15,8 @@ function openIssueSheet(editor, { field }, row) {
 
 function formatRemainder(errorCount, warningCount) {
   if (errorCount > 0) return errorCount > 1 && `${errorCount - 1} more to fix.`;
-  const otherWarnings = warningCount > 1 ? ` ${formatCount(warningCount - 1, 'more warning')}.` : '';
+  const otherWarnings =
+    warningCount > 1 ? ` ${formatCount(warningCount - 1, 'more warning')}.` : '';
   return `You can still save.${otherWarnings}`;
 }
 

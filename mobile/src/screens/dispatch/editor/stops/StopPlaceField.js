@@ -6,12 +6,6 @@ import { joinDetails } from '../../../../utils/text';
 
 export default function StopPlaceField({ stop: { type, place }, error, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-
-  function savePlace(newPlace) {
-    setIsOpen(false);
-    onChange(newPlace);
-  }
-
   return (
     <>
       <SelectorRow
@@ -25,8 +19,7 @@ export default function StopPlaceField({ stop: { type, place }, error, onChange 
         <PlaceEditorSheet
           title={`${STOP_TYPE_STYLES[type].label} place`}
           place={place}
-          isPinRequired={false}
-          onSave={savePlace}
+          onSave={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -6,7 +6,12 @@ export function useStopRemoval({ plan, changePlan, closeSheet }) {
   const requestConfirmation = useConfirmation();
 
   return async function requestRemoval(stopIds, title) {
-    const confirmation = { title, confirmLabel: 'Remove', cancelLabel: 'Keep', isDestructive: true };
+    const confirmation = {
+      title,
+      confirmLabel: 'Remove',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    };
     if (!(await requestConfirmation(confirmation))) return;
     closeSheet();
     changePlan({ stops: removeStops(plan.stops, stopIds) });
