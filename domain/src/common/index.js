@@ -4,6 +4,7 @@ export * from './fieldSchemas.js';
 export * from './format.js';
 export * from './geography.js';
 export * from './limits.js';
+export * from './memoize.js';
 export * from './stops.js';
 export * from './text.js';
 export * from './time.js';

@@ -1,4 +1,5 @@
 import { IANAZone } from 'luxon';
+import { memoize } from './memoize.js';
 
 // An instant is a UTC string in the format of Date#toISOString, so instants compare with < and >.
 // A date is 'YYYY-MM-DD' and a local time is 'HH:mm', both in the organization's time zone.
@@ -10,8 +11,6 @@ export const DAY_MS = 24 * HOUR_MS;
 
 // Zone offsets change only on quarter-hour boundaries, and each lookup calls Intl, which is slow.
 const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
-const OFFSET_CACHE_MAX_SIZE = 50_000;
-const offsetCache = new Map();
 
 export function toInstant(epochMsOrDate) {
   return new Date(epochMsOrDate).toISOString();
@@ -39,26 +38,31 @@ export function isValidTimeZone(timeZone) {
   return IANAZone.isValidZone(timeZone);
 }
 
-export function getUtcOffsetMinutes(instant, timeZone) {
-  const epochMs = Date.parse(instant);
-  const cacheKey = `${timeZone}:${Math.floor(epochMs / OFFSET_INTERVAL_MS)}`;
-  if (!offsetCache.has(cacheKey)) {
-    if (offsetCache.size >= OFFSET_CACHE_MAX_SIZE) offsetCache.clear();
-    offsetCache.set(cacheKey, IANAZone.create(timeZone).offset(epochMs));
-  }
-  return offsetCache.get(cacheKey);
-}
+/** Returns a time zone's cached conversions. Saving a school year converts over 100,000 times. */
+const getZoneConverter = memoize((timeZone) => {
+  const zone = IANAZone.create(timeZone);
+  const getIntervalOffset = memoize((intervalIndex) =>
+    zone.offset(intervalIndex * OFFSET_INTERVAL_MS),
+  );
+  const getOffsetMinutes = (epochMs) => getIntervalOffset(Math.floor(epochMs / OFFSET_INTERVAL_MS));
+  return {
+    getOffsetMinutes,
+    getLocalTimestamp: memoize((instant) =>
+      addMinutes(instant, getOffsetMinutes(Date.parse(instant))),
+    ),
+  };
+});
 
-function getLocalTimestamp(instant, timeZone) {
-  return addMinutes(instant, getUtcOffsetMinutes(instant, timeZone));
+export function getUtcOffsetMinutes(instant, timeZone) {
+  return getZoneConverter(timeZone).getOffsetMinutes(Date.parse(instant));
 }
 
 export function getLocalDate(instant, timeZone) {
-  return getLocalTimestamp(instant, timeZone).slice(0, 10);
+  return getZoneConverter(timeZone).getLocalTimestamp(instant).slice(0, 10);
 }
 
 export function getLocalTime(instant, timeZone) {
-  return getLocalTimestamp(instant, timeZone).slice(11, 16);
+  return getZoneConverter(timeZone).getLocalTimestamp(instant).slice(11, 16);
 }
 
 /**
@@ -66,15 +70,13 @@ export function getLocalTime(instant, timeZone) {
  * first occurrence, and a time that it skips moves forward by the length of the change.
  */
 export function resolveLocalTime(date, localTime, timeZone) {
-  const instantAtUtc = `${date}T${localTime}:00.000Z`;
-  const [withEarlierOffset, withLaterOffset] = [-DAY_MS, DAY_MS].map((shiftMs) =>
-    addMinutes(
-      instantAtUtc,
-      -getUtcOffsetMinutes(addMilliseconds(instantAtUtc, shiftMs), timeZone),
-    ),
+  const { getOffsetMinutes } = getZoneConverter(timeZone);
+  const localMs = Date.parse(`${date}T${localTime}:00.000Z`);
+  const [withEarlierOffset, withLaterOffset] = [-DAY_MS, DAY_MS].map(
+    (shiftMs) => localMs - getOffsetMinutes(localMs + shiftMs) * MINUTE_MS,
   );
-  const isMatch = (instant) => getLocalTimestamp(instant, timeZone) === instantAtUtc;
-  return [withEarlierOffset, withLaterOffset].find(isMatch) ?? withEarlierOffset;
+  const isMatch = (epochMs) => epochMs + getOffsetMinutes(epochMs) * MINUTE_MS === localMs;
+  return toInstant([withEarlierOffset, withLaterOffset].find(isMatch) ?? withEarlierOffset);
 }
 
 export function isSkippedLocalTime(date, localTime, timeZone) {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addGuardian, buildRideStops, listAlerts } from '@ridebell/dev/fixtures/index.js';
+import { shiftStops } from '@ridebell/domain';
 import {
   addAbsence,
+  buildPickup,
   buildRide,
   createFleet,
   listManifests,
@@ -13,6 +15,7 @@ import {
   TUESDAY,
 } from '../../test/planning.js';
 import { getInstant, setUpTestServer, TODAY } from '../../test/testServer.js';
+import { MANIFEST_BATCH_SIZE } from './commitChanges.js';
 
 const server = setUpTestServer();
 
@@ -55,6 +58,20 @@ test("a shift can move a manifest into another selected manifest's former span",
     getInstant('09:00'),
     getInstant('10:15'),
   ]);
+});
+
+test('a shift moves more adjacent manifests than one write batch holds', async () => {
+  const fleet = await createFleet(server);
+  const stops = [buildPickup(fleet.riders[0], '08:00')];
+  const selection = await Promise.all(
+    Array.from({ length: MANIFEST_BATCH_SIZE + 1 }, (_, index) =>
+      saveManifest(fleet, { stops: shiftStops(stops, index * 15) }),
+    ),
+  );
+
+  const { status } = await postShift(fleet, selection, 15);
+
+  assert.equal(status, 200);
 });
 
 test("a shift into an unselected manifest's span returns 409 and moves none", async () => {

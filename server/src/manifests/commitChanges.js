@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'drizzle-orm';
 import { loadManifestAudience } from '../access/audience.js';
+import { iterateBatches } from '../db/batches.js';
 import { listTripChangeAlerts } from '../notifications/alerts/tripChangeAlerts.js';
 import { storeAlerts } from '../notifications/storeAlerts.js';
 import { createRevision, storeManifests } from './storeManifests.js';
@@ -13,6 +15,19 @@ function createChangeRevision({ before, after }) {
     : revision;
 }
 
+/** A long save lets other requests run after each batch of this many manifests. */
+export const MANIFEST_BATCH_SIZE = 15;
+
+async function storeInBatches(transaction, changes) {
+  // One batch can move a manifest into a span that a later batch vacates.
+  if (changes.length > MANIFEST_BATCH_SIZE) {
+    await transaction.database.execute(sql`set constraints all deferred`);
+  }
+  for await (const batch of iterateBatches(changes, MANIFEST_BATCH_SIZE)) {
+    await storeManifests(transaction, batch);
+  }
+}
+
 /**
  * Stores changes with the alerts from `listAlerts(audience, changes)`, and publishes them when the
  * transaction commits. Returns the stored manifests.
@@ -24,13 +39,13 @@ export async function commitChanges(transaction, changes, listAlerts) {
     ...change,
     after: createChangeRevision(change),
   }));
-  await storeManifests(transaction, revisedChanges);
+  await storeInBatches(transaction, revisedChanges);
 
   const versions = revisedChanges.flatMap(({ before, after }) =>
     before ? [before, after] : [after],
   );
   const audience = await loadManifestAudience(database, versions);
-  await storeAlerts(transaction, listAlerts(audience, revisedChanges));
+  await storeAlerts(transaction, await listAlerts(audience, revisedChanges));
 
   const storedManifests = revisedChanges.map((change) => change.after);
   transaction.afterCommit(() => {

@@ -1,5 +1,5 @@
-import { findResourceConflicts } from '@ridebell/domain';
-import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { findResourceConflicts, indexById, listDistinct } from '@ridebell/domain';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { MANIFEST_DRIVER_COLUMNS, MANIFEST_VEHICLE_COLUMNS } from '../db/manifestQueries.js';
 import { isAnyOf } from '../db/queryHelpers.js';
 import { drivers, manifests, vehicles } from '../db/schema/index.js';
@@ -42,30 +42,35 @@ async function listBusyResources(database, idColumn, spans, condition) {
   return rows;
 }
 
-// A school year overlaps over 100,000 manifests of a large fleet. So PostgreSQL counts them, and
-// only each resource's first conflict is loaded.
-async function loadConflicts(database, { spans, date }, condition) {
-  const [busyDrivers, busyVehicles] = await Promise.all([
-    listBusyResources(database, manifests.driverId, spans, condition),
-    listBusyResources(database, manifests.vehicleId, spans, condition),
-  ]);
-  const firstConflictIds = [...busyDrivers, ...busyVehicles].map((row) => row.firstConflictId);
-  const summaries = await database
-    .select(RESERVATION_COLUMNS)
-    .from(manifests)
-    .where(and(condition, or(eq(manifests.date, date), isAnyOf(manifests.id, firstConflictIds))));
-  const conflicts = findResourceConflicts(summaries, { spans, date });
-  setBusySpanCounts(conflicts.drivers, busyDrivers);
-  setBusySpanCounts(conflicts.vehicles, busyVehicles);
-  return conflicts;
-}
-
 function setBusySpanCounts(conflictsByResourceId, busyResources) {
   for (const { resourceId, busySpanCount } of busyResources) {
     const resourceConflicts = conflictsByResourceId[resourceId];
-    // The first conflict is missing if it was changed between the two queries.
+    // The first conflict is missing if it was changed between the queries.
     if (resourceConflicts?.firstConflict) resourceConflicts.busySpanCount = busySpanCount;
   }
+}
+
+function listReservations(database, condition) {
+  return database.select(RESERVATION_COLUMNS).from(manifests).where(condition);
+}
+
+// A school year overlaps over 100,000 manifests of a large fleet. So PostgreSQL counts them, and
+// only each resource's first conflict is loaded.
+async function loadConflicts(database, { spans, date }, condition) {
+  const [dateManifests, busyDrivers, busyVehicles] = await Promise.all([
+    listReservations(database, and(condition, eq(manifests.date, date))),
+    listBusyResources(database, manifests.driverId, spans, condition),
+    listBusyResources(database, manifests.vehicleId, spans, condition),
+  ]);
+  const dateManifestById = indexById(dateManifests);
+  const conflictIds = [...busyDrivers, ...busyVehicles].map((row) => row.firstConflictId);
+  const unloadedIds = listDistinct(conflictIds).filter((id) => !dateManifestById.has(id));
+  const otherManifests = await listReservations(database, isAnyOf(manifests.id, unloadedIds));
+
+  const conflicts = findResourceConflicts([...dateManifests, ...otherManifests], { spans, date });
+  setBusySpanCounts(conflicts.drivers, busyDrivers);
+  setBusySpanCounts(conflicts.vehicles, busyVehicles);
+  return conflicts;
 }
 
 /**

@@ -62,8 +62,24 @@ export function setGroupRiders(manifest, riders) {
   return { ...manifest, riders, riderIds: riders.map((rider) => rider.id) };
 }
 
-function createPendingStop(manifestId, stopId = randomUUID()) {
-  return { id: stopId, manifestId, scheduleStopId: null, eventHistory: [], ...PENDING_STOP_FIELDS };
+// Listing every field lets V8 copy a stop without changing its shape, which is several times faster.
+const EMPTY_STOP = {
+  id: null,
+  manifestId: null,
+  scheduleStopId: null,
+  riderId: null,
+  rider: null,
+  type: null,
+  place: null,
+  scheduledAt: null,
+  escortCount: 0,
+  seq: 0,
+  eventHistory: null,
+  ...PENDING_STOP_FIELDS,
+};
+
+function createPendingStop(manifestId, id = randomUUID()) {
+  return { ...EMPTY_STOP, id, manifestId, eventHistory: [] };
 }
 
 function getPlannedFields({ riderId, type, place, scheduledAt, escortCount }) {

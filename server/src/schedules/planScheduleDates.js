@@ -1,9 +1,10 @@
-import { listScheduleDates } from '@ridebell/domain';
+import { listDistinct, listScheduleDates } from '@ridebell/domain';
 import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { iterateBatches } from '../db/batches.js';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
 import { isAnyOf } from '../db/queryHelpers.js';
 import { closures, manifests } from '../db/schema/index.js';
-import { isEffectiveChange } from '../manifests/commitChanges.js';
+import { isEffectiveChange, MANIFEST_BATCH_SIZE } from '../manifests/commitChanges.js';
 import { IS_UNSTARTED } from '../manifests/manifestConditions.js';
 import { markManifestDeleted } from '../manifests/manifestPlan.js';
 import {
@@ -58,52 +59,69 @@ function summarizeChanges(changes, draftChanges, closureByDate) {
 }
 
 /**
- * Calculates, without storing them, the changes that make the manifests on `editedDates` match
- * `schedule`. Returns them with the `result` that the API reports.
+ * Plans `editedDates`, given the schedule's `servedDates` and the `closureByDate`. Returns the
+ * unchecked `edits`, and the `unchangedDates` whose stops were edited on their own.
  */
-export async function planScheduleDates(transaction, actor, schedule, editedDates) {
-  const { database, now } = transaction;
+async function planBatch(
+  { database, now },
+  { schedule, servedDates, closureByDate, timeZone },
+  editedDates,
+) {
   const isOnEditedDate = and(
     eq(manifests.scheduleId, schedule.id),
     isAnyOf(manifests.scheduleDate, editedDates),
   );
   // A manifest in progress is not locked, so its driver's events do not wait for this save.
-  const followingManifests = await lockAndLoadManifests(
+  const lockedManifests = await lockAndLoadManifests(
     database,
     and(isOnEditedDate, FOLLOWS_SCHEDULE),
   );
   const storedDates = await loadStoredDates(database, isOnEditedDate);
-  const closureByDate = await loadClosureByDate(database, schedule.orgId, editedDates);
 
-  const exceptions = followingManifests.filter((manifest) => isKeptException(manifest, schedule));
-  const editableManifests = followingManifests.filter((manifest) => !exceptions.includes(manifest));
-  const editableManifestByDate = new Map(
-    editableManifests.map((manifest) => [manifest.scheduleDate, manifest]),
-  );
-  const dates = listScheduleDates(schedule).filter((date) => editedDates.includes(date));
-
-  const options = { timeZone: actor.organization.timeZone, now };
-  const edits = dates
-    .filter((date) => editableManifestByDate.has(date) || !storedDates.has(date))
-    .map((date) => {
-      const before = editableManifestByDate.get(date) ?? null;
+  const edits = [];
+  const unchangedDates = [];
+  for (const date of editedDates) {
+    const before = lockedManifests.find((manifest) => manifest.scheduleDate === date) ?? null;
+    const isStartedOrCancelled = !before && storedDates.has(date);
+    if (isStartedOrCancelled) continue;
+    if (before && isKeptException(before, schedule)) {
+      unchangedDates.push(date);
+    } else if (servedDates.includes(date)) {
       const manifest =
         before ?? createScheduleManifest(schedule, date, closureByDate.get(date), now);
-      return { before, ...applyScheduleToManifest(schedule, manifest, options) };
-    });
-  const removals = editableManifests
-    .filter((manifest) => !dates.includes(manifest.scheduleDate))
-    .map((before) => ({ before, after: markManifestDeleted(before, now) }));
-  const checkedChanges = await draftConflictingChanges(transaction, actor, [...edits, ...removals]);
+      edits.push({ before, ...applyScheduleToManifest(schedule, manifest, { timeZone, now }) });
+    } else if (before) {
+      edits.push({ before, after: markManifestDeleted(before, now) });
+    }
+  }
+  return { edits, unchangedDates };
+}
+
+/**
+ * Calculates, without storing them, the changes that make the manifests on `dates` match
+ * `schedule`. Returns them with the `result` that the API reports.
+ */
+export async function planScheduleDates(transaction, actor, schedule, dates) {
+  const editedDates = listDistinct(dates).sort();
+  const servedDates = listScheduleDates(schedule).filter((date) => editedDates.includes(date));
+  const closureByDate = await loadClosureByDate(transaction.database, schedule.orgId, editedDates);
+  const calendar = { schedule, servedDates, closureByDate, timeZone: actor.organization.timeZone };
+
+  const batchPlans = [];
+  for await (const batch of iterateBatches(editedDates, MANIFEST_BATCH_SIZE)) {
+    batchPlans.push(await planBatch(transaction, calendar, batch));
+  }
+  const edits = batchPlans.flatMap((plan) => plan.edits);
+  const checkedChanges = await draftConflictingChanges(transaction, actor, edits);
   const changes = checkedChanges.filter(isEffectiveChange);
   const draftChanges = checkedChanges.filter((change) => change.conflictMessage);
 
   return {
     changes,
     result: {
-      dates: dates.filter((date) => !closureByDate.has(date)),
-      closedDates: dates.filter((date) => closureByDate.has(date)),
-      unchangedDates: exceptions.map((manifest) => manifest.scheduleDate),
+      dates: servedDates.filter((date) => !closureByDate.has(date)),
+      closedDates: servedDates.filter((date) => closureByDate.has(date)),
+      unchangedDates: batchPlans.flatMap((plan) => plan.unchangedDates),
       ...summarizeChanges(changes, draftChanges, closureByDate),
     },
   };

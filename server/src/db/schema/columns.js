@@ -1,10 +1,11 @@
-import { toInstant } from '@ridebell/domain';
+import { memoize, toInstant } from '@ridebell/domain';
 import { customType, uuid } from 'drizzle-orm/pg-core';
 
 /** A timestamptz that is read and written as the ISO string that `domain` and the API use. */
 export const instant = customType({
   dataType: () => 'timestamp with time zone',
-  fromDriver: toInstant,
+  // Parsing is slow, and the rows of a list share few distinct times.
+  fromDriver: memoize(toInstant),
 });
 
 export function createIdColumn() {

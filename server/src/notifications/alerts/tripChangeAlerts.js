@@ -1,4 +1,5 @@
 import { groupBy, indexById, listDistinct } from '@ridebell/domain';
+import { iterateBatches } from '../../db/batches.js';
 import { createTripChangeMessage } from '../messages/tripChangeMessage.js';
 import {
   describeAssignmentChange,
@@ -38,14 +39,12 @@ function listDriverPhrases(audience, change) {
 }
 
 /** Lists one `trip_changed` alert per user affected by `changes`, a list of `{ before, after }`. */
-export function listTripChangeAlerts(audience, changes) {
-  const phrasesBySubjectId = groupBy(
-    changes.flatMap((change) => [
-      ...listRiderPhrases(audience, change),
-      ...listDriverPhrases(audience, change),
-    ]),
-    (phrase) => phrase.subjectId,
-  );
+export async function listTripChangeAlerts(audience, changes) {
+  const allPhrases = [];
+  for await (const [change] of iterateBatches(changes, 1)) {
+    allPhrases.push(...listRiderPhrases(audience, change), ...listDriverPhrases(audience, change));
+  }
+  const phrasesBySubjectId = groupBy(allPhrases, (phrase) => phrase.subjectId);
   const manifestById = indexById(changes.map((change) => change.after));
   const subjectIds = [...phrasesBySubjectId.keys()];
   return listRecipients(audience, { riderIds: subjectIds, driverIds: subjectIds }).map(
