@@ -8,7 +8,7 @@ import { createFieldError, HttpError, requireResource } from '../http/errors.js'
 import { createSinglePage } from '../http/pagination.js';
 import { commitPlanChanges } from '../manifests/commitChanges.js';
 import { IS_UNSTARTED } from '../manifests/manifestConditions.js';
-import { setPlanStatus } from '../manifests/manifestPlan.js';
+import { markManifestDeleted, setPlanStatus } from '../manifests/manifestPlan.js';
 import { cancelManifests } from '../tripEvents/cancelManifests.js';
 import { draftConflictingChanges } from './scheduleManifest.js';
 
@@ -73,8 +73,9 @@ export function createClosure(context, actor, { id, date, note }, { isConfirmed 
 }
 
 function restoreManifest(manifest, now) {
-  // A date that its schedule skipped was never published.
   const followsSchedule = manifest.scheduleId !== null && !manifest.hasEditedStops;
+  if (followsSchedule && manifest.stops.length === 0) return markManifestDeleted(manifest, now);
+  // A date that its schedule skipped was never published.
   const status = manifest.isPublished || followsSchedule ? 'scheduled' : 'draft';
   const restoredManifest = {
     ...setPlanStatus(manifest, status),
@@ -109,6 +110,8 @@ export function deleteClosure(context, actor, closureId) {
       before,
       after: restoreManifest(before, now),
     }));
-    return commitPlanChanges(transaction, await draftConflictingChanges(transaction, actor, edits));
+    const changes = await draftConflictingChanges(transaction, actor, edits);
+    const storedManifests = await commitPlanChanges(transaction, changes);
+    return storedManifests.filter((manifest) => !manifest.deletedAt);
   });
 }

@@ -253,6 +253,17 @@ test('a skipped date is restored without a deleted rider', async () => {
   assert.deepEqual(listValues(items, 'stopCount'), [2]);
 });
 
+test('a skipped date whose riders were all deleted is not restored', async () => {
+  const { fleet, closure } = await createSkippedDateScenario();
+  for (const { id } of fleet.riders)
+    await fleet.api.delete(`${fleet.path}/riders/${id}?confirm=true`);
+
+  const { items } = await removeClosure(fleet, closure);
+
+  assert.deepEqual(items, []);
+  assert.deepEqual(await listManifests(fleet, WEDNESDAY), []);
+});
+
 test('removing a closure restores nothing of a deleted schedule', async () => {
   const { fleet, closure, schedule } = await createSkippedDateScenario();
   await fleet.api.delete(`/schedules/${schedule.id}`);
