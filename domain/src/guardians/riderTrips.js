@@ -38,6 +38,8 @@ export function isCancelledTrip(trip) {
   return trip.kind === 'group' ? trip.status === 'cancelled' : trip.stops[0].state === 'cancelled';
 }
 
-export function findNextTripStop(trip) {
-  return trip.stops.find(isOpenStop) ?? null;
+/** Returns the first open stop from the last visited one onward, since a group's driver can skip a status. */
+export function findNextTripStop({ stops }) {
+  const visitedIndex = stops.findLastIndex((stop) => stop.arrivedAt);
+  return stops.slice(Math.max(0, visitedIndex)).find(isOpenStop) ?? null;
 }

@@ -5,7 +5,7 @@ import { findPickupByEventId, replaceRideHistory } from './rideStates.js';
 
 const REOPEN_WINDOW_MINUTES = 60;
 
-function findUndoRejection(manifest, undoneEvent, { at, byRole }) {
+export function findUndoRejection(manifest, undoneEvent, { at, byRole }) {
   if (LINKED_ROLES.includes(byRole)) {
     if (manifest.status !== 'scheduled') return createStatusRejection(manifest);
     if (!LINKED_ROLES.includes(undoneEvent.byRole)) {

@@ -19,6 +19,7 @@ const DISPATCH_STACK = {
   ...SCHEDULE_ROUTES,
   ...RECORD_ROUTES,
   ...SETTINGS_ROUTES,
+  ...GUARDIAN_ROUTES,
 };
 const DRIVER_STACK = { Tabs: DriverTabs, ...DRIVER_ROUTES };
 const GUARDIAN_STACK = { Tabs: GuardianTabs, ...GUARDIAN_ROUTES };

@@ -1,9 +1,9 @@
 import {
   addDays,
+  canRemoveAbsence,
   findNewCapacityError,
   formatDate,
   getLocalDate,
-  LINKED_ROLES,
   listDistinct,
   resolveLocalTime,
 } from '@ridebell/domain';
@@ -144,7 +144,7 @@ function assertSeatsAreFree(changes, rider) {
 export async function deleteAbsence(context, user, absenceId) {
   const absence = requireResource(await findAbsence(context.database, absenceId), 'absence');
   const actor = await authorizeRider(context.database, user, absence.riderId);
-  if (LINKED_ROLES.includes(actor.role) && !LINKED_ROLES.includes(absence.byRole)) {
+  if (!canRemoveAbsence(absence, actor.role)) {
     throw new HttpError(
       403,
       'forbidden',

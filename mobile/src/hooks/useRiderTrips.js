@@ -1,0 +1,89 @@
+import { LINKED_ROLES, MINUTE_MS } from '@ridebell/domain';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../context/ServicesProvider';
+import { useSession } from '../context/SessionProvider';
+import { invalidateScopes, QUERY_SCOPES } from '../services/queryClient';
+import { getCurrentInstant } from './useClock';
+import { usePagedQuery } from './usePagedQuery';
+
+const TRIP_PAGE_SIZE = 20;
+
+export function getLinkedRidersOptions(api) {
+  return {
+    queryKey: [QUERY_SCOPES.trips, 'linkedRiders'],
+    queryFn: api.riderTrips.listLinkedRiders,
+  };
+}
+
+/** Queries the user's riders at every provider. A rider's next trip also changes with time alone. */
+export function useLinkedRiders() {
+  const { api } = useServices();
+  return useQuery({ ...getLinkedRidersOptions(api), refetchInterval: 5 * MINUTE_MS });
+}
+
+/** Queries a rider with their `organization` and the viewer's `role`. It is null once a link has ended. */
+export function useViewedRider(riderId) {
+  const { api } = useServices();
+  const { role, organization } = useSession().membership;
+  const linkedOptions = {
+    ...getLinkedRidersOptions(api),
+    select: ({ items }) => items.find((rider) => rider.id === riderId) ?? null,
+  };
+  const dispatchOptions = {
+    queryKey: [QUERY_SCOPES.records, organization.id, 'rider', riderId],
+    queryFn: () => api.records.getRecord(organization.id, 'rider', riderId),
+    select: (rider) => ({ ...rider, organization, role }),
+  };
+  return useQuery(LINKED_ROLES.includes(role) ? linkedOptions : dispatchOptions);
+}
+
+/** `period` is 'upcoming' or 'past'. */
+export function useRiderTrips(riderId, period) {
+  const { api } = useServices();
+  return usePagedQuery({
+    queryKey: [QUERY_SCOPES.trips, 'rider', riderId, period],
+    fetchPage: (cursor) =>
+      api.riderTrips.listTrips(riderId, { period, cursor, limit: TRIP_PAGE_SIZE }),
+  });
+}
+
+export function useAbsences(riderId) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [QUERY_SCOPES.trips, 'rider', riderId, 'absences'],
+    queryFn: () => api.riderTrips.listAbsences(riderId),
+  });
+}
+
+export function useCreateAbsence(riderId) {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: (input) => api.riderTrips.createAbsence(riderId, input),
+    meta: { invalidates: [QUERY_SCOPES.trips] },
+  });
+}
+
+export function useDeleteAbsence() {
+  const { api } = useServices();
+  return useMutation({
+    mutationFn: (absenceId) => api.riderTrips.deleteAbsence(absenceId),
+    meta: { invalidates: [QUERY_SCOPES.trips] },
+  });
+}
+
+/** The mutation takes an event with its `manifestId`, and fails if the server rejects the event. */
+export function useSendRideEvent() {
+  const { adapters, api } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ manifestId, ...fields }) {
+      const event = { ...fields, id: adapters.createId(), at: getCurrentInstant() };
+      const { results } = await api.tripEvents.sendEvents(manifestId, [event]);
+      if (results[0].status === 'rejected') throw new Error(results[0].message);
+    },
+    // A rejection also means that the trip on screen is outdated.
+    onSettled() {
+      invalidateScopes(queryClient, [QUERY_SCOPES.trips]);
+    },
+  });
+}

@@ -1,0 +1,69 @@
+import { absenceInputSchema, addDays, formatDateRange, LIMITS } from '@ridebell/domain';
+import { useController } from 'react-hook-form';
+import IconLine from '../../../components/display/IconLine';
+import DateField from '../../../components/forms/DateField';
+import SubmitButton from '../../../components/forms/SubmitButton';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import ModalSheet from '../../../components/sheets/ModalSheet';
+import { useToast } from '../../../context/ToastProvider';
+import { useToday } from '../../../hooks/useClock';
+import { useCreationId } from '../../../hooks/useCreationId';
+import { useRequestForm } from '../../../hooks/useRequestForm';
+import { useCreateAbsence } from '../../../hooks/useRiderTrips';
+import { formatPossessive } from '../tripText';
+
+/** Marks a rider as not riding for a date range, which starts as `initialDate` or else today. */
+export default function AbsenceSheet({ rider, initialDate, onClose }) {
+  const showToast = useToast();
+  const id = useCreationId();
+  const today = useToday(rider.organization.timeZone);
+  const createAbsence = useCreateAbsence(rider.id);
+  const form = useRequestForm({
+    schema: absenceInputSchema,
+    defaultValues: { startDate: initialDate ?? today, endDate: initialDate ?? today },
+    async onSubmit(dates) {
+      const { startDate, endDate } = await createAbsence.mutateAsync({ ...dates, id });
+      onClose();
+      showToast(`Marked as not riding ${formatDateRange(startDate, endDate)}`);
+    },
+  });
+  const start = useController({ control: form.control, name: 'startDate' });
+  const end = useController({ control: form.control, name: 'endDate' });
+
+  function changeStartDate(date) {
+    start.field.onChange(date);
+    if (date > end.field.value) end.field.onChange(date);
+  }
+
+  return (
+    <ModalSheet
+      title="Days not riding"
+      subtitle={`${formatPossessive(rider)} pickups on these days are cancelled, also any that are booked later.`}
+      hasUnsavedChanges={form.isDirty}
+      footer={<SubmitButton form={form} label="Mark as not riding" />}
+      onClose={onClose}
+    >
+      <ScrollContent>
+        <DateField
+          label="First day"
+          value={start.field.value}
+          minDate={today}
+          error={start.fieldState.error?.message}
+          onChange={changeStartDate}
+        />
+        <DateField
+          label="Last day"
+          value={end.field.value}
+          minDate={start.field.value}
+          maxDate={addDays(start.field.value, LIMITS.scheduleDays)}
+          error={end.fieldState.error?.message}
+          onChange={end.field.onChange}
+        />
+        <IconLine
+          icon="information-circle-outline"
+          text="You can undo this for each trip until it starts. Group trips are not changed."
+        />
+      </ScrollContent>
+    </ModalSheet>
+  );
+}
