@@ -39,21 +39,24 @@ export async function startServerProcess(
         DATABASE_URL: databaseUrl,
         HOST: '127.0.0.1',
         PORT: port,
-        // The server requires an SMTP address. A benchmark that sends email passes its own.
+        // The server requires an SMTP address. A caller that sends email passes its own.
         SMTP_URL: 'smtp://127.0.0.1:1',
-        MAIL_FROM: 'bench@example.com',
+        MAIL_FROM: 'alerts@example.com',
         ...environment,
       },
     });
     const killChild = child.kill.bind(child, 'SIGKILL');
     process.once('exit', killChild);
-    exit = once(child, 'exit').then(() => process.off('exit', killChild));
+    child.once('exit', () => process.off('exit', killChild));
+    exit = once(child, 'exit');
     port = await readListeningPort(child);
   }
 
+  /** Resolves to the exit code, which is null if `signal` ended the process. */
   async function stop(signal) {
     child.kill(signal);
-    await exit;
+    const [exitCode] = await exit;
+    return exitCode;
   }
 
   await start();
