@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasCoordinates, LIMITS } from '../common/index.js';
 
 // A column mapping is an object from field name to the header text of the column that holds it.
 
@@ -7,6 +8,9 @@ export const RIDER_PLACES = [
   { field: 'defaultPickup', prefix: 'pickup', label: 'Pickup' },
   { field: 'defaultDropoff', prefix: 'dropoff', label: 'Drop-off' },
 ];
+
+export const IMPORT_FILE_SIZE_TEXT = `${LIMITS.importFileBytes / 1024 ** 2} MB`;
+export const IMPORT_FILE_SIZE_MESSAGE = `A file can be at most ${IMPORT_FILE_SIZE_TEXT}. Split it into smaller files.`;
 
 const RIDER_FIELD_LABELS = {
   name: 'Name',
@@ -57,6 +61,22 @@ export const columnMappingSchema = z
   .transform((mapping) =>
     Object.fromEntries(Object.entries(mapping).filter(([, header]) => header)),
   );
+
+export function needsMapPin(rider) {
+  return RIDER_PLACES.some(({ field }) => rider[field] && !hasCoordinates(rider[field]));
+}
+
+export function listColumnFields(mapping, header) {
+  return Object.keys(mapping).filter((field) => mapping[field] === header);
+}
+
+/** Returns `mapping` with the column `header` read as `field` only, or not at all if that is null. */
+export function assignColumn(mapping, header, field) {
+  const otherEntries = Object.entries(mapping).filter(
+    ([, mappedHeader]) => mappedHeader !== header,
+  );
+  return Object.fromEntries(field ? [...otherEntries, [field, header]] : otherEntries);
+}
 
 export function hasNameColumns(mapping) {
   return Boolean(mapping.name || (mapping.firstName && mapping.lastName));

@@ -3,9 +3,9 @@ import { useServices } from '../context/ServicesProvider';
 import { useOrganization } from '../context/SessionProvider';
 import { QUERY_SCOPES } from '../services/queryClient';
 import { usePagedQuery } from './usePagedQuery';
+import { RECORD_MUTATION_META } from './useRecords';
 
 const PAGE_SIZE = 50;
-const PLACE_MUTATION_META = { invalidates: [QUERY_SCOPES.records, QUERY_SCOPES.trips] };
 
 /** Queries the pinned places that the organization uses, most used first. */
 export function useUsedPlaces(search = '') {
@@ -35,7 +35,7 @@ export function useSetAddressPin() {
   const orgId = useOrganization().id;
   return useMutation({
     mutationFn: (input) => api.records.setAddressPin(orgId, input),
-    meta: PLACE_MUTATION_META,
+    meta: RECORD_MUTATION_META,
   });
 }
 
@@ -45,6 +45,6 @@ export function useSetSharedPickup() {
   const orgId = useOrganization().id;
   return useMutation({
     mutationFn: (input) => api.records.setSharedPickup(orgId, input),
-    meta: PLACE_MUTATION_META,
+    meta: RECORD_MUTATION_META,
   });
 }

@@ -1,15 +1,17 @@
-import { formatCount, LIMITS } from '@ridebell/domain';
+import {
+  formatCount,
+  IMPORT_FILE_SIZE_MESSAGE,
+  IMPORT_FILE_SIZE_TEXT,
+  LIMITS,
+} from '@ridebell/domain';
 import { HttpError } from '../http/errors.js';
 
-const SIZE_LIMIT_TEXT = `${LIMITS.importFileBytes / 1024 ** 2} MB`;
-
 export function createFileSizeError() {
-  const message = `A file can be at most ${SIZE_LIMIT_TEXT}. Split it into smaller files.`;
-  return new HttpError(413, 'file_too_large', message);
+  return new HttpError(413, 'file_too_large', IMPORT_FILE_SIZE_MESSAGE);
 }
 
 export function createContentSizeError() {
-  const message = `This file expands to more than the limit of ${SIZE_LIMIT_TEXT} of data. Remove the sheets and columns that you don't need, or split it.`;
+  const message = `This file expands to more than the limit of ${IMPORT_FILE_SIZE_TEXT} of data. Remove the sheets and columns that you don't need, or split it.`;
   return new HttpError(413, 'file_too_large', message);
 }
 

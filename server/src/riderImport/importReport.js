@@ -1,11 +1,7 @@
-import { hasCoordinates, RIDER_PLACES, sortBy } from '@ridebell/domain';
+import { needsMapPin, sortBy } from '@ridebell/domain';
 
 const PREVIEW_RIDER_COUNT = 20;
 const MAX_REPORTED_ROW_ERRORS = 1000;
-
-function needsPin(rider) {
-  return RIDER_PLACES.some(({ field }) => rider[field] && !hasCoordinates(rider[field]));
-}
 
 function serializePreviewRider({ row, action, after }, clientIndex) {
   return {
@@ -31,7 +27,7 @@ export function createImportReport(file, plan) {
     createdCount: countChanges(({ action }) => action === 'create'),
     updatedCount: countChanges(({ action }) => action === 'update'),
     unchangedCount: countChanges(({ action }) => action === 'unchanged'),
-    needsPinCount: countChanges(({ after }) => needsPin(after)),
+    needsPinCount: countChanges(({ after }) => needsMapPin(after)),
     createdClientCount: isValid ? plan.clientIndex.newClients.length : 0,
     rowCount: file.rowCount,
     rowErrorCount: rowErrors.length,

@@ -3,7 +3,7 @@ import { colors, touchTargets } from '../../styles/tokens';
 import AppText from '../display/AppText';
 import SpringPressable from './SpringPressable';
 
-/** Tabs inside a screen. `options` is a list of `{ value, label }`. */
+/** Tabs inside a screen. `options` is a list of `{ value, label, notice }`. A `notice` shows as a dot. */
 export default function UnderlineTabs({ options, value, onChange }) {
   return (
     <View accessibilityRole="tablist" style={styles.tabs}>
@@ -14,6 +14,7 @@ export default function UnderlineTabs({ options, value, onChange }) {
             key={option.value}
             accessibilityRole="tab"
             accessibilityLabel={option.label}
+            accessibilityHint={option.notice}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
@@ -27,6 +28,7 @@ export default function UnderlineTabs({ options, value, onChange }) {
             >
               {option.label}
             </AppText>
+            {Boolean(option.notice) && <View style={styles.dot} />}
           </SpringPressable>
         );
       })}
@@ -38,6 +40,7 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.divider },
   tab: {
     flex: 1,
+    flexDirection: 'row',
     minHeight: touchTargets.standard,
     alignItems: 'center',
     justifyContent: 'center',
@@ -46,5 +49,6 @@ const styles = StyleSheet.create({
     borderBottomColor: 'transparent',
   },
   selectedTab: { borderBottomColor: colors.accent },
-  label: { letterSpacing: 0.4 },
+  label: { flexShrink: 1, letterSpacing: 0.4 },
+  dot: { width: 6, height: 6, marginLeft: 4, borderRadius: 3, backgroundColor: colors.accent },
 });

@@ -1,5 +1,6 @@
 import { LIMITS } from '@ridebell/domain';
 import { useState } from 'react';
+import TextButton from '../controls/TextButton';
 import FormTextField from '../forms/FormTextField';
 import SubmitButton from '../forms/SubmitButton';
 import ScrollContent from '../layout/ScrollContent';
@@ -11,7 +12,7 @@ import { usePlaceForm } from './usePlaceForm';
 
 /**
  * Edits `place`, which may be null. It awaits `onSave(place)` and then closes, or shows what that
- * throws. With `isAddressFixed`, only the pin can change.
+ * throws. With `isAddressFixed`, only the pin can change. `onRemove` adds a button that removes it.
  */
 export default function PlaceEditorSheet({
   title,
@@ -20,6 +21,7 @@ export default function PlaceEditorSheet({
   isPinRequired = false,
   isAddressFixed = false,
   onSave,
+  onRemove,
   onClose,
 }) {
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
@@ -32,6 +34,11 @@ export default function PlaceEditorSheet({
       onClose();
     },
   });
+
+  function removePlace() {
+    onRemove();
+    onClose();
+  }
 
   return (
     <>
@@ -81,6 +88,9 @@ export default function PlaceEditorSheet({
             onChangeText={(text) => form.enterCoordinates(text)}
             onSubmitEditing={undefined}
           />
+          {Boolean(place && onRemove) && (
+            <TextButton label="Remove place" tone="danger" onPress={removePlace} />
+          )}
         </ScrollContent>
       </ModalSheet>
       {isChoosingPlace && (

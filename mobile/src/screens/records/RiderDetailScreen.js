@@ -1,5 +1,0 @@
-import Screen from '../../components/layout/Screen';
-
-export default function RiderDetailScreen() {
-  return <Screen title="Rider" />;
-}

@@ -1,0 +1,18 @@
+import Icon from '../../components/display/Icon';
+import IconTile from '../../components/display/IconTile';
+import ListRow from '../../components/display/ListRow';
+import Card from '../../components/layout/Card';
+
+/** A card that opens another screen. */
+export default function ShortcutCard({ icon, tone, title, subtitle, onPress }) {
+  return (
+    <Card accessibilityLabel={title} accessibilityHint={subtitle} onPress={onPress}>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={<Icon name="chevron-forward" tone="neutral" size={18} />}
+      />
+    </Card>
+  );
+}

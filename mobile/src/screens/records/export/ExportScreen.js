@@ -1,0 +1,62 @@
+import { addDays, LIMITS } from '@ridebell/domain';
+import { useState } from 'react';
+import IconLine from '../../../components/display/IconLine';
+import TimeZoneNotice from '../../../components/display/TimeZoneNotice';
+import DateField from '../../../components/forms/DateField';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import { useOrganization } from '../../../context/SessionProvider';
+import { useToday } from '../../../hooks/useClock';
+import ExportCard from './ExportCard';
+
+const DEFAULT_RANGE_DAYS = 30;
+
+export default function ExportScreen() {
+  const { timeZone } = useOrganization();
+  const today = useToday(timeZone);
+  const [startDate, setStartDate] = useState(addDays(today, 1 - DEFAULT_RANGE_DAYS));
+  const [endDate, setEndDate] = useState(today);
+
+  function changeStartDate(date) {
+    setStartDate(date);
+    if (date > endDate) setEndDate(date);
+  }
+
+  return (
+    <Screen title="Export">
+      <ScrollContent>
+        <ExportCard
+          exportName="riders"
+          fileName={`riders-${today}.csv`}
+          icon="people"
+          title="Riders"
+          subtitle="Edit the file and import it to change many riders at once."
+          buttonLabel="Share riders"
+        />
+        <ExportCard
+          exportName="trip-log"
+          fileName={`trip-log-${startDate}-to-${endDate}.csv`}
+          params={{ startDate, endDate }}
+          icon="time"
+          title="Trip log"
+          subtitle="The scheduled and recorded times of every stop."
+          buttonLabel="Share trip log"
+        >
+          <DateField label="From" value={startDate} onChange={changeStartDate} />
+          <DateField
+            label="To"
+            value={endDate}
+            minDate={startDate}
+            maxDate={addDays(startDate, LIMITS.scheduleDays)}
+            onChange={setEndDate}
+          />
+          <TimeZoneNotice timeZone={timeZone} />
+        </ExportCard>
+        <IconLine
+          icon="lock-closed"
+          text="Both are CSV files with riders' names and addresses. Share them only with people who may see those."
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
