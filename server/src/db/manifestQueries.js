@@ -27,10 +27,10 @@ export const MANIFEST_RIDER_COLUMNS = {
   usesWheelchair: riders.usesWheelchair,
 };
 
-export function selectManifestSummaries(database) {
+export function selectManifestSummaries(database, columns = getTableColumns(manifests)) {
   return database
     .select({
-      ...getTableColumns(manifests),
+      ...columns,
       driver: MANIFEST_DRIVER_COLUMNS,
       vehicle: MANIFEST_VEHICLE_COLUMNS,
     })

@@ -1,11 +1,28 @@
 import { dateSchema, idSchema, instantSchema } from '@ridebell/domain';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { serializeManifestSummary, serializeStaffManifest } from '../access/manifestViews.js';
 import { loadManifests, selectManifestSummaries } from '../db/manifestQueries.js';
 import { drivers, manifests, organizations } from '../db/schema/index.js';
 import { createSinglePage, definePagination } from '../http/pagination.js';
 import { IS_LISTED, isInDateRange } from './manifestConditions.js';
+
+// A large fleet's day has thousands of rows, so its list leaves out what only the server reads.
+const INTERNAL_FIELDS = [
+  'formerDrivers',
+  'deletedAt',
+  'undoableStartEventId',
+  'checkOutDueAt',
+  'scheduleDate',
+  'hasEditedStops',
+  'hasSubstituteDriver',
+  'hasSubstituteVehicle',
+  'closureId',
+];
+
+const DAY_LIST_COLUMNS = Object.fromEntries(
+  Object.entries(getTableColumns(manifests)).filter(([field]) => !INTERNAL_FIELDS.includes(field)),
+);
 
 const fetchManifestPage = definePagination([
   { column: manifests.date, schema: dateSchema, getValue: (row) => row.date },
@@ -31,11 +48,12 @@ export async function listManifestSummaries(database, condition, pageQuery) {
 export function listOrganizationManifests({ database, clock }, organization, query) {
   const condition = and(
     eq(manifests.orgId, organization.id),
+    IS_LISTED,
     isInDateRange(query, organization, clock.now()),
     query.driverId && eq(manifests.driverId, query.driverId),
     query.status && eq(manifests.status, query.status),
   );
-  return listManifestSummaries(database, condition, query);
+  return fetchManifestPage(selectManifestSummaries(database, DAY_LIST_COLUMNS), condition, query);
 }
 
 /** Lists the published manifests that a user drives, in every organization. */

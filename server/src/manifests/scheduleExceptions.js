@@ -18,6 +18,7 @@ function markExceptions({ before, after }, schedule) {
 /** Commits edits of single manifests, and marks what a later edit of their schedule must keep. */
 export async function commitSingleDateEdits(transaction, changes) {
   const scheduleIds = listDistinct(changes.map((change) => change.after.scheduleId));
+  if (scheduleIds.length === 0) return commitPlanChanges(transaction, changes);
   const scheduleById = indexById(
     await transaction.database
       .select({ id: schedules.id, driverId: schedules.driverId, vehicleId: schedules.vehicleId })
