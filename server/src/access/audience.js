@@ -14,7 +14,7 @@ const MEMBERS_SQL = sql`(
     'userId', member.user_id, 'role', member.role, 'driverId', member.driver_id,
     'riderId', member.rider_id,
     'alertSettings', (select alert_settings from users where users.id = member.user_id)
-  )), '[]')
+  ) order by member), '[]') as members
   from (
     select user_id, role, null::uuid as driver_id, null::uuid as rider_id from memberships
       where org_id = ${sql.placeholder('orgId')} and status = 'active'
@@ -29,12 +29,20 @@ const MEMBERS_SQL = sql`(
     select rider_user_id, 'rider', null, riders.id from riders
       where riders.id = any(${sql.placeholder('riderIds')}) and rider_user_id is not null
   ) as member
+) as member_list`;
+
+const HASH_SQL = sql`md5(organizations::text || members::text)`;
+
+/** The current `hash` of the audience whose `getAudienceParameters` fill the placeholders. */
+export const AUDIENCE_HASH_SQL = sql`(
+  select ${HASH_SQL} from organizations, ${MEMBERS_SQL} where id = ${sql.placeholder('orgId')}
 )`;
 
 const queryAudience = definePreparedQuery('audience', (database) =>
   database
-    .select({ organization: organizations, members: MEMBERS_SQL })
+    .select({ organization: organizations, members: sql`members`, hash: HASH_SQL })
     .from(organizations)
+    .crossJoin(MEMBERS_SQL)
     .where(eq(organizations.id, sql.placeholder('orgId'))),
 );
 
@@ -42,14 +50,20 @@ const queryAudience = definePreparedQuery('audience', (database) =>
  * Loads an audience: the organization, its dispatch, and the users behind the given drivers and
  * riders. Access checks and alert recipients both derive from it. Each member is
  * `{ userId, role, driverId, riderId, alertSettings }`, so a user can appear several times.
+ * `hash` changes whenever the organization or a member does.
  */
 export async function loadAudience(database, orgId, { driverIds = [], riderIds = [] } = {}) {
-  const [{ organization, members }] = await queryAudience(database, { orgId, driverIds, riderIds });
+  const [{ organization, members, hash }] = await queryAudience(database, {
+    orgId,
+    driverIds,
+    riderIds,
+  });
   const linkedMembers = canServeLinkedUsers(organization)
     ? members.filter((member) => member.riderId)
     : [];
   return {
     organization,
+    hash,
     membersByUserId: groupBy(members, (member) => member.userId),
     dispatchMembers: members.filter((member) => DISPATCH_ROLES.includes(member.role)),
     driverMembers: members.filter((member) => member.driverId),
@@ -57,14 +71,20 @@ export async function loadAudience(database, orgId, { driverIds = [], riderIds =
   };
 }
 
-/** Loads the audience of one or more manifests of one organization. */
-export function loadManifestAudience(database, manifests) {
+export function getAudienceParameters(manifests) {
   const driverIds = manifests.flatMap(({ driverId, formerDrivers }) => [
     driverId,
     ...formerDrivers.map((formerDriver) => formerDriver.driverId),
   ]);
-  return loadAudience(database, manifests[0].orgId, {
+  return {
+    orgId: manifests[0].orgId,
     driverIds: listDistinct(driverIds),
     riderIds: listDistinct(manifests.flatMap(listManifestRiderIds)),
-  });
+  };
+}
+
+/** Loads the audience of one or more manifests of one organization. */
+export function loadManifestAudience(database, manifests) {
+  const { orgId, ...recordIds } = getAudienceParameters(manifests);
+  return loadAudience(database, orgId, recordIds);
 }

@@ -59,7 +59,7 @@ const queryStops = definePreparedQuery('manifest_stops', (database) => {
 
 const lockManifestRow = definePreparedQuery('lock_manifest', (database) =>
   database
-    .select({ revision: manifests.revision })
+    .select({ id: manifests.id })
     .from(manifests)
     .where(eq(manifests.id, sql.placeholder('manifestId')))
     .for('no key update'),
@@ -90,10 +90,9 @@ export async function loadManifest(database, manifestId) {
   return manifest;
 }
 
-/** Locks a manifest until the transaction ends, and returns its latest `revision`. */
+/** Locks a manifest until the transaction ends. Load it afterwards, to read its latest state. */
 export async function lockManifest(database, manifestId) {
-  const [row] = await lockManifestRow(database, { manifestId });
-  return row?.revision;
+  await lockManifestRow(database, { manifestId });
 }
 
 /** Locks and loads the manifests that match `condition` and are not deleted. */

@@ -24,9 +24,8 @@ export function containsText(column, text) {
   return sql`${column} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
 }
 
-/** Builds the relation `input` from the JSON in a placeholder. It has `columns` under their keys. */
-function buildInput(columns, placeholderName) {
-  const rowsJson = sql.placeholder(placeholderName);
+/** Builds the relation `input` from the result of `serializeInput`, with `columns` under their keys. */
+export function buildInput(columns, rowsJson) {
   const definitions = Object.entries(columns).map(
     ([key, column]) => `"${key}" ${column.getSQLType()}`,
   );
@@ -41,7 +40,7 @@ function buildInput(columns, placeholderName) {
 export function buildBulkInsert(
   database,
   table,
-  input = buildInput(getTableColumns(table), 'rowsJson'),
+  input = buildInput(getTableColumns(table), sql.placeholder('rowsJson')),
 ) {
   const values = Object.entries(getTableColumns(table)).map(([key, column]) =>
     column.generatedIdentity
@@ -51,7 +50,7 @@ export function buildBulkInsert(
   return database.insert(table).select(sql`select ${sql.raw(values.join(', '))} from ${input}`);
 }
 
-function serializeInput(columns, rows) {
+export function serializeInput(columns, rows) {
   const keys = Object.keys(columns);
   return JSON.stringify(
     rows.map((row) => {
@@ -66,72 +65,12 @@ export function serializeRows(table, rows) {
   return serializeInput(getTableColumns(table), rows);
 }
 
-/**
- * Returns `(rows) => write`, for `executeWrites`. `buildQuery(database, input)` builds the statement
- * that `name` identifies, where `input` is the relation of the rows, with `columns`.
- */
-export function defineWrite(name, columns, buildQuery) {
-  const statement = { name, columns, buildQuery };
-  return (rows) => ({ statement, rows });
-}
-
-/** Returns `(rows) => write`, which inserts complete rows. */
-export function defineInsertWrite(table) {
-  return defineWrite(`insert_${getTableName(table)}`, getTableColumns(table), (database, input) =>
-    buildBulkInsert(database, table, input),
-  );
-}
-
-/** Returns `(rows) => write`, which inserts complete rows or replaces those with the same `id`. */
-export function defineUpsertWrite(table) {
-  const assignments = Object.keys(getTableColumns(table))
-    .filter((key) => key !== 'id')
-    .map((key) => [key, sql.raw(`excluded."${toSnakeCase(key)}"`)]);
-  return defineWrite(`upsert_${getTableName(table)}`, getTableColumns(table), (database, input) =>
-    buildBulkInsert(database, table, input).onConflictDoUpdate({
-      target: table.id,
-      set: Object.fromEntries(assignments),
-    }),
-  );
-}
-
-const combinedQueryByKey = new Map();
-
-/** Returns the prepared query that has each of `statements` as a WITH clause. */
-function getCombinedQuery(statements) {
-  const key = statements.map((statement) => statement.name).join();
-  if (!combinedQueryByKey.has(key)) {
-    const query = definePreparedQuery(`writes_${combinedQueryByKey.size}`, (database) => {
-      const clauses = statements.map(({ name, columns, buildQuery }) =>
-        database.$with(name).as(buildQuery(database, buildInput(columns, name))),
-      );
-      return database
-        .with(...clauses)
-        .select({})
-        .from(sql`(select) as empty_row`);
-    });
-    combinedQueryByKey.set(key, query);
-  }
-  return combinedQueryByKey.get(key);
-}
-
-/**
- * Executes writes, each to a different table, in one round trip. Foreign keys are checked after
- * the last write, so their order does not matter.
- */
-export async function executeWrites(database, writes) {
-  const nonEmptyWrites = writes.filter((write) => write.rows.length > 0);
-  if (nonEmptyWrites.length === 0) return;
-  const statements = nonEmptyWrites.map((write) => write.statement);
-  const values = nonEmptyWrites.map(({ statement, rows }) => [
-    statement.name,
-    serializeInput(statement.columns, rows),
-  ]);
-  await getCombinedQuery(statements)(database, Object.fromEntries(values));
-}
-
 /** Returns `(database, rows)`, which inserts complete rows in one statement. */
 export function defineBulkInsert(table) {
-  const createWrite = defineInsertWrite(table);
-  return (database, rows) => executeWrites(database, [createWrite(rows)]);
+  const executeQuery = definePreparedQuery(`insert_${getTableName(table)}`, (database) =>
+    buildBulkInsert(database, table),
+  );
+  return async (database, rows) => {
+    if (rows.length > 0) await executeQuery(database, { rowsJson: serializeRows(table, rows) });
+  };
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { indexById, summarizeManifest } from '@ridebell/domain';
-import { defineInsertWrite, defineUpsertWrite, executeWrites } from '../db/queryHelpers.js';
 import { manifests, stops, tripEvents } from '../db/schema/index.js';
+import { defineInsertWrite, defineUpsertWrite, executeWrites } from '../db/writes.js';
 
 // A change is `{ before, after, events? }`: a manifest as it is stored (null for a new one), as it
 // will be, and the rows to add to its event log.

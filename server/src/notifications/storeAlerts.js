@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { indexById, listDistinct } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { defineInsertWrite, definePreparedQuery, executeWrites } from '../db/queryHelpers.js';
+import { definePreparedQuery } from '../db/queryHelpers.js';
 import { notifications, riders } from '../db/schema/index.js';
+import { defineInsertWrite, executeWrites } from '../db/writes.js';
 import { createPushWrite } from './delivery/pushOutbox.js';
 import { getPushExpiry, isProximityAlert, listPushSkipReasons } from './pushPolicy.js';
 import { serializeNotification } from './serializeNotification.js';
@@ -51,26 +52,30 @@ function createPush({ id, userId, createdAt, pushExpiresAt }) {
 }
 
 /**
- * Stores alerts and their pushes in the transaction that stores their cause, and sends them after
- * it commits. An alert is `{ kind, title, body, recipient, manifest?, orgId?, stop?, event?,
- * isMinor?, namedUserId? }`. `causeWrites` share the alerts' statement. Returns the notifications.
+ * Returns the `notifications` for alerts, the `writes` that store them with their pushes, and
+ * `publish()`, which sends them once those writes are committed. An alert is `{ kind, title, body,
+ * recipient, manifest?, orgId?, stop?, event?, isMinor?, namedUserId? }`.
  */
-export async function storeAlerts(transaction, alerts, causeWrites = []) {
-  const { database, now, pushGateway, pushWorker, realtime } = transaction;
+export async function prepareAlerts({ database, now, pushGateway, pushWorker, realtime }, alerts) {
   const skipReasons = listPushSkipReasons(alerts, await loadProximityRiders(database, alerts), now);
   const rows = alerts.map((alert, index) =>
     createNotification(alert, pushGateway ? skipReasons[index] : 'unavailable', now),
   );
   const pushes = rows.filter((row) => !row.pushSkipReason).map(createPush);
-  await executeWrites(database, [
-    ...causeWrites,
-    createNotificationWrite(rows),
-    createPushWrite(pushes),
-  ]);
+  return {
+    notifications: rows.map(serializeNotification),
+    writes: [createNotificationWrite(rows), createPushWrite(pushes)],
+    publish() {
+      for (const row of rows) realtime.publishAlert(row.userId, serializeNotification(row));
+      if (pushes.length > 0) pushWorker.requestDelivery();
+    },
+  };
+}
 
-  transaction.afterCommit(() => {
-    for (const row of rows) realtime.publishAlert(row.userId, serializeNotification(row));
-    if (pushes.length > 0) pushWorker.requestDelivery();
-  });
-  return rows.map(serializeNotification);
+/** Stores alerts in the transaction that stores their cause, and returns the notifications. */
+export async function storeAlerts(transaction, alerts) {
+  const preparedAlerts = await prepareAlerts(transaction, alerts);
+  await executeWrites(transaction.database, preparedAlerts.writes);
+  transaction.afterCommit(preparedAlerts.publish);
+  return preparedAlerts.notifications;
 }

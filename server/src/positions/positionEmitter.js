@@ -8,17 +8,12 @@ export function calculateTrackEtas(manifest, { position, speeds }, now) {
   return isLivePosition(position, now) ? calculateEtas(manifest.stops, position, speeds) : [];
 }
 
-function calculateNextStopDelay(stopById, position, [nextEta]) {
-  if (!nextEta) return null;
-  const { scheduledAt } = stopById.get(nextEta.stopId);
-  return Math.round(calculateDelayMinutes(scheduledAt, position, nextEta.etaSeconds));
-}
-
 /** Sends `position` to each `{ socket, viewer }`, with the ETAs that the viewer may see. */
 export function emitPosition(io, subscribers, { manifest, position, etas }) {
   if (subscribers.length === 0) return;
   const { driverId, ...payload } = position;
   const stopById = indexById(manifest.stops);
+  const etaStops = etas.map((eta) => stopById.get(eta.stopId));
   const manifestRoom = getManifestRoom(manifest.id);
   const manifestStaff = [];
   const boards = [];
@@ -26,7 +21,7 @@ export function emitPosition(io, subscribers, { manifest, position, etas }) {
   for (const subscriber of subscribers) {
     const { socket, viewer } = subscriber;
     if (!viewer.isStaff) {
-      const visibleEtas = etas.filter((eta) => canViewStop(viewer, stopById.get(eta.stopId)));
+      const visibleEtas = etas.filter((_eta, index) => canViewStop(viewer, etaStops[index]));
       socket.emit('position', { ...payload, etas: visibleEtas });
     } else if (socket.rooms.has(manifestRoom)) {
       manifestStaff.push(subscriber);
@@ -35,7 +30,10 @@ export function emitPosition(io, subscribers, { manifest, position, etas }) {
     }
   }
 
-  const delayMinutes = calculateNextStopDelay(stopById, position, etas);
+  const delayMinutes =
+    etas.length > 0
+      ? Math.round(calculateDelayMinutes(etaStops[0].scheduledAt, position, etas[0].etaSeconds))
+      : null;
   emitToSubscribers(io, manifestStaff, 'position', { ...payload, etas, delayMinutes });
   // A Board follows every vehicle, and needs only the next stop of each.
   emitToSubscribers(io, boards, 'position', { ...payload, etas: etas.slice(0, 1), delayMinutes });

@@ -112,6 +112,10 @@ export function createRealtime({ config, database, clock, logger }) {
 
     async start(httpServer) {
       io.attach(httpServer);
+      // Each connection would otherwise keep its HTTP upgrade request in memory.
+      io.engine.on('connection', (connection) => {
+        connection.request = null;
+      });
       await changeListener.start();
     },
 

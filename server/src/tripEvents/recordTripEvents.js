@@ -1,107 +1,71 @@
-import { indexById } from '@ridebell/domain';
-import { and, eq, sql } from 'drizzle-orm';
-import { loadManifestAudience } from '../access/audience.js';
-import { serializeManifest } from '../access/manifestViews.js';
-import { loadManifest, lockManifest } from '../db/manifestQueries.js';
+import { sql } from 'drizzle-orm';
+import { AUDIENCE_HASH_SQL, getAudienceParameters } from '../access/audience.js';
+import { findViewer, loadSnapshot } from '../access/manifestAccess.js';
+import { lockManifest } from '../db/manifestQueries.js';
 import { definePreparedQuery } from '../db/queryHelpers.js';
 import { tripEvents } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
-import { requireResource } from '../http/errors.js';
-import { checkManifests } from '../manifests/checkManifests.js';
-import {
-  createRevision,
-  listChangedStops,
-  listManifestWrites,
-} from '../manifests/storeManifests.js';
-import { storeAlerts } from '../notifications/storeAlerts.js';
-import { applyEventBatch, listLogRows } from './applyEventBatch.js';
-import { requireSender } from './eventSender.js';
-import { listEventAlerts } from './listEventAlerts.js';
+import { executeWrites, executeWritesIf } from '../db/writes.js';
+import { prepareTripEvents } from './prepareTripEvents.js';
 
-const STATUS_FIELDS = ['status', 'groupStatus', 'groupNote'];
+const IS_RESENT_EVENT = sql`${tripEvents.manifestId} = ${sql.placeholder('manifestId')}
+  and ${tripEvents.id} = any(${sql.placeholder('eventIds')})`;
+
+// Locks the manifest if it and its audience are as cached, and none of the events was sent before.
+const CURRENT_SNAPSHOT_QUERY = sql`
+  select from manifests
+  where id = ${sql.placeholder('manifestId')} and revision = ${sql.placeholder('revision')}
+    and ${AUDIENCE_HASH_SQL} = ${sql.placeholder('audienceHash')}
+    and not exists (select from trip_events where ${IS_RESENT_EVENT})
+  for no key update`;
 
 const queryLoggedEvents = definePreparedQuery('logged_events', (database) =>
-  database
-    .select()
-    .from(tripEvents)
-    .where(
-      and(
-        eq(tripEvents.manifestId, sql.placeholder('manifestId')),
-        sql`${tripEvents.id} = any(${sql.placeholder('eventIds')})`,
-      ),
-    ),
+  database.select().from(tripEvents).where(IS_RESENT_EVENT),
 );
 
+function createSnapshotPrecondition({ manifest, audience }, eventIds) {
+  const values = {
+    ...getAudienceParameters([manifest]),
+    manifestId: manifest.id,
+    revision: manifest.revision,
+    audienceHash: audience.hash,
+    eventIds,
+  };
+  return { name: 'current_snapshot', query: CURRENT_SNAPSHOT_QUERY, values };
+}
+
 /**
- * Locks a manifest and returns its snapshot, with `cachedManifest` if that is its latest revision.
- * The audience is always read, so that a stored alert never depends on a cache for its recipients.
+ * Records staff's events with one statement, which checks the cached snapshot against the database.
+ * Returns null, with nothing stored, if that check fails.
  */
-async function lockSnapshot(database, cachedManifest) {
-  const { id, revision } = cachedManifest;
-  const isLatest = (await lockManifest(database, id)) === revision;
-  const manifest = isLatest ? cachedManifest : await loadManifest(database, id);
-  return { manifest, audience: await loadManifestAudience(database, [manifest]) };
+async function recordFromCache(context, batch) {
+  const { database, realtime, clock } = context;
+  const snapshot = await realtime.snapshotCache.getSnapshot(batch.manifestId);
+  if (!snapshot || !findViewer(snapshot, batch.user.id)?.isStaff) return null;
+
+  const prepared = await prepareTripEvents({ ...context, now: clock.now() }, snapshot, batch, []);
+  const precondition = createSnapshotPrecondition(snapshot, batch.eventIds);
+  if (!(await executeWritesIf(database, precondition, prepared.writes))) return null;
+  prepared.publish();
+  return prepared.response;
 }
 
-async function createEventRevision(database, { manifest: before, audience }, manifest) {
-  if (manifest === before) return before;
-  const after = createRevision(manifest);
-  // A manifest on which an offline driver carried someone is no longer removed or restorable.
-  if (after.stops.some((stop) => stop.checkInAt))
-    Object.assign(after, { deletedAt: null, closureId: null });
-  // A reopened manifest keeps its shortened span if another manifest has taken the freed time.
-  if (after.spanEnd > before.spanEnd) {
-    const [errors] = await checkManifests(database, audience.organization, [after]);
-    if (errors.some((error) => error.code === 'overlap')) after.spanEnd = before.spanEnd;
-  }
-  return after;
-}
-
-function publishEventChange(realtime, audience, { before, after }) {
-  if (after === before) return;
-  const changedStopIds = listChangedStops({ before, after }).map((stop) => stop.id);
-  const hasStatusChanged = STATUS_FIELDS.some((field) => before[field] !== after[field]);
-  realtime.snapshotCache.replaceManifest(before, after);
-  realtime.publishManifestUpdate(
-    { manifest: after, audience },
-    { changedStopIds, hasStatusChanged },
-  );
-  if (hasStatusChanged) {
-    const driverUserIds = audience.driverMembers.map((member) => member.userId);
-    realtime.requestRefresh(driverUserIds, 'trips');
-  }
+function recordWithLock(context, batch) {
+  const { manifestId, eventIds } = batch;
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    await lockManifest(database, manifestId);
+    const snapshot = await loadSnapshot(database, manifestId);
+    const loggedRows = await queryLoggedEvents(database, { manifestId, eventIds });
+    const prepared = await prepareTripEvents(transaction, snapshot, batch, loggedRows);
+    await executeWrites(database, prepared.writes);
+    transaction.afterCommit(prepared.publish);
+    return prepared.response;
+  });
 }
 
 /** Applies a user's events in order, and stores them with their alerts in one transaction. */
 export async function recordTripEvents(context, user, manifestId, events) {
-  const { realtime } = context;
-  // A cache miss takes a connection from the pool, so it must not happen inside the transaction.
-  const cached = requireResource(await realtime.snapshotCache.getSnapshot(manifestId), 'trip');
-  return runInTransaction(context, async (transaction) => {
-    const { database, now } = transaction;
-    const snapshot = await lockSnapshot(database, cached.manifest);
-    const { manifest: before, audience } = snapshot;
-    const sender = requireSender(snapshot, user.id, events);
-    const actor = { user, role: sender.role };
-    const loggedRows = await queryLoggedEvents(database, {
-      manifestId,
-      eventIds: events.map((event) => event.id),
-    });
-    const batch = applyEventBatch(before, events, {
-      sender,
-      actor,
-      loggedRowById: indexById(loggedRows),
-      now,
-    });
-
-    const after = await createEventRevision(database, snapshot, batch.manifest);
-    const change = { before, after, events: batch.newEvents.flatMap(listLogRows) };
-    const alerts = await listEventAlerts(transaction, { audience, actor, sender }, batch.newEvents);
-    transaction.afterCommit(() => publishEventChange(realtime, audience, change));
-    await storeAlerts(transaction, alerts, listManifestWrites([change], now));
-    return {
-      results: batch.results,
-      ...(sender.viewer && { manifest: serializeManifest(after, sender.viewer) }),
-    };
-  });
+  const batch = { user, manifestId, events, eventIds: events.map((event) => event.id) };
+  return (await recordFromCache(context, batch)) ?? recordWithLock(context, batch);
 }

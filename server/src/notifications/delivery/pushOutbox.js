@@ -1,7 +1,8 @@
 import { addMilliseconds, groupBy, SECOND_MS } from '@ridebell/domain';
 import { and, eq, exists, sql } from 'drizzle-orm';
-import { definePreparedQuery, defineWrite, isAnyOf } from '../../db/queryHelpers.js';
+import { definePreparedQuery, isAnyOf } from '../../db/queryHelpers.js';
 import { notifications, pushOutbox, pushTokens } from '../../db/schema/index.js';
+import { defineWrite } from '../../db/writes.js';
 
 // After a crash, a claimed push is sent again when its lease ends.
 const LEASE_MS = 10 * SECOND_MS;
