@@ -1,15 +1,16 @@
 import { hash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS, getMinutesBetween } from '@ridebell/domain';
 import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../db/queryHelpers.js';
+import { defineBatchedLookup } from '../db/queryHelpers.js';
 import { sessions, users } from '../db/schema/index.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_USE_PRECISION_MINUTES = 60;
 
-const querySession = definePreparedQuery('session_by_token', (database) =>
+const findSession = defineBatchedLookup('session_by_token', (database) =>
   database
     .select({
+      key: sessions.tokenHash,
       id: sessions.id,
       signInMethod: sessions.signInMethod,
       createdAt: sessions.createdAt,
@@ -18,7 +19,7 @@ const querySession = definePreparedQuery('session_by_token', (database) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('keys')})`),
 );
 
 export function hashToken(token) {
@@ -44,7 +45,7 @@ export async function createSession({ database, clock }, userId, signInMethod) {
 export async function authenticateToken({ database, clock }, token) {
   if (typeof token !== 'string') return null;
   const now = clock.now();
-  const [session] = await querySession(database, { tokenHash: hashToken(token) });
+  const session = await findSession(database, hashToken(token));
   if (!session || session.lastUsedAt < getSessionExpiryCutoff(now)) return null;
   if (getMinutesBetween(session.lastUsedAt, now) > LAST_USE_PRECISION_MINUTES) {
     await database.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));

@@ -1,3 +1,4 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
@@ -12,6 +13,32 @@ export function definePreparedQuery(name, buildQuery) {
       queryByDatabase.set(database, buildQuery(database).prepare(name));
     }
     return queryByDatabase.get(database).execute(values);
+  };
+}
+
+/**
+ * Returns `(database, key) => row` for a query that selects the rows of the placeholder `keys`, each
+ * with its `key`. The lookups of one event loop turn share a query. Nothing is cached.
+ */
+export function defineBatchedLookup(name, buildQuery) {
+  const queryRows = definePreparedQuery(name, buildQuery);
+  const openBatchByDatabase = new WeakMap();
+
+  async function loadBatch(database, keys) {
+    await waitForNextTurn();
+    openBatchByDatabase.delete(database);
+    const rows = await queryRows(database, { keys });
+    return new Map(rows.map(({ key, ...row }) => [key, row]));
+  }
+
+  return async (database, key) => {
+    if (!openBatchByDatabase.has(database)) {
+      const keys = [];
+      openBatchByDatabase.set(database, { keys, rowByKey: loadBatch(database, keys) });
+    }
+    const batch = openBatchByDatabase.get(database);
+    batch.keys.push(key);
+    return (await batch.rowByKey).get(key);
   };
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { indexById, listDistinct } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../db/queryHelpers.js';
+import { defineBatchedLookup } from '../db/queryHelpers.js';
 import { notifications, riders } from '../db/schema/index.js';
 import { defineInsertWrite, executeWrites } from '../db/writes.js';
 import { createPushWrite } from './delivery/pushOutbox.js';
@@ -10,20 +10,21 @@ import { serializeNotification } from './serializeNotification.js';
 
 const createNotificationWrite = defineInsertWrite(notifications);
 
-const queryRiderDropoffs = definePreparedQuery('rider_dropoffs', (database) =>
+const findRiderDropoff = defineBatchedLookup('rider_dropoffs', (database) =>
   database
     .select({
+      key: riders.id,
       id: riders.id,
       defaultDropoff: riders.defaultDropoff,
       riderUserId: riders.riderUserId,
     })
     .from(riders)
-    .where(sql`${riders.id} = any(${sql.placeholder('riderIds')})`),
+    .where(sql`${riders.id} = any(${sql.placeholder('keys')})`),
 );
 
 async function loadProximityRiders(database, alerts) {
   const riderIds = listDistinct(alerts.filter(isProximityAlert).map((alert) => alert.stop.riderId));
-  return indexById(riderIds.length > 0 ? await queryRiderDropoffs(database, { riderIds }) : []);
+  return indexById(await Promise.all(riderIds.map((id) => findRiderDropoff(database, id))));
 }
 
 function createNotification(alert, pushSkipReason, now) {

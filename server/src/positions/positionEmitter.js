@@ -8,10 +8,13 @@ export function calculateTrackEtas(manifest, { position, speeds }, now) {
   return isLivePosition(position, now) ? calculateEtas(manifest.stops, position, speeds) : [];
 }
 
+function createPayload({ manifestId, lat, lng, heading, speed, at }, etas, delayMinutes) {
+  return { manifestId, lat, lng, heading, speed, at, etas, delayMinutes };
+}
+
 /** Sends `position` to each `{ socket, viewer }`, with the ETAs that the viewer may see. */
 export function emitPosition(io, subscribers, { manifest, position, etas }) {
   if (subscribers.length === 0) return;
-  const { driverId, ...payload } = position;
   const stopById = indexById(manifest.stops);
   const etaStops = etas.map((eta) => stopById.get(eta.stopId));
   const manifestRoom = getManifestRoom(manifest.id);
@@ -22,7 +25,7 @@ export function emitPosition(io, subscribers, { manifest, position, etas }) {
     const { socket, viewer } = subscriber;
     if (!viewer.isStaff) {
       const visibleEtas = etas.filter((_eta, index) => canViewStop(viewer, etaStops[index]));
-      socket.emit('position', { ...payload, etas: visibleEtas });
+      socket.emit('position', createPayload(position, visibleEtas));
     } else if (socket.rooms.has(manifestRoom)) {
       manifestStaff.push(subscriber);
     } else {
@@ -34,7 +37,12 @@ export function emitPosition(io, subscribers, { manifest, position, etas }) {
     etas.length > 0
       ? Math.round(calculateDelayMinutes(etaStops[0].scheduledAt, position, etas[0].etaSeconds))
       : null;
-  emitToSubscribers(io, manifestStaff, 'position', { ...payload, etas, delayMinutes });
+  emitToSubscribers(io, manifestStaff, 'position', createPayload(position, etas, delayMinutes));
   // A Board follows every vehicle, and needs only the next stop of each.
-  emitToSubscribers(io, boards, 'position', { ...payload, etas: etas.slice(0, 1), delayMinutes });
+  emitToSubscribers(
+    io,
+    boards,
+    'position',
+    createPayload(position, etas.slice(0, 1), delayMinutes),
+  );
 }

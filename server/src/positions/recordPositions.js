@@ -45,8 +45,8 @@ export async function recordPositions(context, userId, manifestId, positions) {
   if (status !== 'in_progress') return;
 
   const newPositions = [];
-  for (const fields of sortBy(positions, (position) => position.at)) {
-    const position = { ...fields, manifestId, driverId };
+  for (const { lat, lng, heading, speed, at } of sortBy(positions, (position) => position.at)) {
+    const position = { manifestId, driverId, lat, lng, heading, speed, at };
     if (isPlausiblePosition(position, now) && advanceTrack(track, position))
       newPositions.push(position);
   }

@@ -17,6 +17,9 @@ export function getOrganizationRoom(orgId) {
 /** Lists this process's sockets that are in at least one of `rooms`. */
 export function listLocalSockets(io, rooms) {
   const { adapter, sockets } = io.sockets;
-  const socketIds = new Set(rooms.flatMap((room) => [...(adapter.rooms.get(room) ?? [])]));
-  return [...socketIds].map((socketId) => sockets.get(socketId)).filter(Boolean);
+  const roomSockets = new Set();
+  for (const room of rooms) {
+    for (const socketId of adapter.rooms.get(room) ?? []) roomSockets.add(sockets.get(socketId));
+  }
+  return [...roomSockets].filter(Boolean);
 }

@@ -10,6 +10,7 @@ import { createSinglePage } from '../http/pagination.js';
 import { parseInput } from '../http/parseInput.js';
 import { createRouter } from '../http/router.js';
 import { cancelSelectedManifests } from './cancelManifests.js';
+import { stringifyEventResponse } from './eventResponseJson.js';
 import { listTripEvents } from './listTripEvents.js';
 import { recordTripEvents } from './recordTripEvents.js';
 
@@ -18,7 +19,8 @@ export function createTripEventRouter(context) {
 
   router.post('/manifests/:id/events', async ({ user, params, body }, response) => {
     const { events } = parseInput(tripEventBatchSchema, body);
-    response.json(await recordTripEvents(context, user, params.id, events));
+    const result = await recordTripEvents(context, user, params.id, events);
+    response.type('json').send(stringifyEventResponse(result));
   });
 
   router.get('/manifests/:id/events', async ({ user, params, query }, response) => {

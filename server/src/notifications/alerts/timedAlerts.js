@@ -86,14 +86,16 @@ function listDelayCandidates(snapshot, nextStop, delayMinutes, now) {
 /** Lists the `vehicle_approaching` and `stop_delayed` candidates for a live position. */
 export function listPositionCandidates(snapshot, position, etas, now) {
   const etaByStopId = new Map(etas.map((eta) => [eta.stopId, eta]));
-  return listNextPendingStops(snapshot.manifest).flatMap((nextStop) => {
+  const candidates = [];
+  for (const nextStop of listNextPendingStops(snapshot.manifest)) {
     const eta = etaByStopId.get(nextStop.stop.id);
     const delayMinutes = calculateDelayMinutes(nextStop.stop.scheduledAt, position, eta.etaSeconds);
-    return [
+    candidates.push(
       ...listDelayCandidates(snapshot, nextStop, delayMinutes, now),
       ...listApproachCandidates(snapshot, nextStop, eta, now),
-    ];
-  });
+    );
+  }
+  return candidates;
 }
 
 /** Lists the "No update" candidates of a manifest without a live position. */
