@@ -17,6 +17,14 @@ export function definePreparedQuery(name, buildQuery) {
 }
 
 /**
+ * Like `definePreparedQuery`, for a table whose size changes faster than its statistics. The
+ * statement is unnamed, so PostgreSQL plans each execution for the table's current size.
+ */
+export function defineReplannedQuery(buildQuery) {
+  return definePreparedQuery('', buildQuery);
+}
+
+/**
  * Returns `(database, key) => row` for a query that selects the rows of the placeholder `keys`, each
  * with its `key`. The lookups of one event loop turn share a query. Nothing is cached.
  */

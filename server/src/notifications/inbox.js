@@ -8,6 +8,9 @@ import { TEST_MESSAGE } from './messages/noticeMessages.js';
 import { serializeNotification } from './serializeNotification.js';
 import { storeAlerts } from './storeAlerts.js';
 
+// The badge shows no exact count this high, and counting further takes longer as alerts accumulate.
+const MAX_UNREAD_COUNT = 1000;
+
 export const fetchNotificationPage = definePagination(
   [{ column: notifications.sequence, schema: z.int(), getValue: (row) => row.sequence }],
   { isDescending: true },
@@ -17,13 +20,18 @@ function isUnreadFor(userId) {
   return and(eq(notifications.userId, userId), isNull(notifications.readAt));
 }
 
+function countUnread(database, userId) {
+  const unreadRows = database.select({}).from(notifications).where(isUnreadFor(userId));
+  return database.$count(unreadRows.limit(MAX_UNREAD_COUNT).as('unread'));
+}
+
 export async function listNotifications({ database }, userId, { manifestId, ...pageQuery }) {
   const { items, nextCursor } = await fetchNotificationPage(
     database.select().from(notifications),
     and(eq(notifications.userId, userId), manifestId && eq(notifications.manifestId, manifestId)),
     pageQuery,
   );
-  const unreadCount = await database.$count(notifications, isUnreadFor(userId));
+  const unreadCount = await countUnread(database, userId);
   return { items: items.map(serializeNotification), nextCursor, unreadCount };
 }
 

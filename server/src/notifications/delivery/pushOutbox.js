@@ -1,6 +1,6 @@
 import { addMilliseconds, groupBy, SECOND_MS } from '@ridebell/domain';
 import { and, eq, exists, sql } from 'drizzle-orm';
-import { definePreparedQuery, isAnyOf } from '../../db/queryHelpers.js';
+import { defineReplannedQuery, isAnyOf } from '../../db/queryHelpers.js';
 import { notifications, pushOutbox, pushTokens } from '../../db/schema/index.js';
 import { defineWrite } from '../../db/writes.js';
 
@@ -30,7 +30,8 @@ export const createPushWrite = defineWrite(
       lateral (select token from push_tokens where user_id = "userId" for key share) as user_tokens`),
 );
 
-const leaseDuePushes = definePreparedQuery('lease_due_pushes', (database) =>
+// The outbox is usually empty, and a plan made for that takes quadratic time after a burst.
+const leaseDuePushes = defineReplannedQuery((database) =>
   database
     .update(pushOutbox)
     .set({
@@ -60,8 +61,8 @@ const leaseDuePushes = definePreparedQuery('lease_due_pushes', (database) =>
     }),
 );
 
-function defineFinishQuery(name, timeField) {
-  return definePreparedQuery(name, (database) => {
+function defineFinishQuery(timeField) {
+  return defineReplannedQuery((database) => {
     const finished = database.$with('finished').as(
       database
         .delete(pushOutbox)
@@ -76,8 +77,8 @@ function defineFinishQuery(name, timeField) {
   });
 }
 
-const finishSentPushes = defineFinishQuery('finish_sent_pushes', 'pushSentAt');
-const finishFailedPushes = defineFinishQuery('finish_failed_pushes', 'pushFailedAt');
+const finishSentPushes = defineFinishQuery('pushSentAt');
+const finishFailedPushes = defineFinishQuery('pushFailedAt');
 
 /** Leases due pushes. Only a token's oldest push can be due, which keeps each token in order. */
 export function claimPushes(database, now, limit) {
