@@ -34,6 +34,19 @@ test('a page has the unread count of all pages', async () => {
   assert.deepEqual({ items, unreadCount }, { items: alerts.slice(0, 2), unreadCount: 3 });
 });
 
+test('the unread count stops at 1,000', async () => {
+  const { api, user } = await createAccount(server);
+  await server.database.$client.query(
+    `insert into notifications (user_id, rider_ids, kind, title, body, created_at)
+     select $1, '{}', 'test', 'Title', 'Body', now() from generate_series(1, 1001)`,
+    [user.id],
+  );
+
+  const { unreadCount } = await api.get('/me/notifications');
+
+  assert.equal(unreadCount, 1000);
+});
+
 test('a new alert does not shift the next page', async () => {
   const account = await createAccountWithAlerts();
   const firstPage = await account.api.get('/me/notifications?limit=2');

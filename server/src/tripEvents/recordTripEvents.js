@@ -36,7 +36,7 @@ function createSnapshotPrecondition({ manifest, audience }, eventIds) {
 
 /**
  * Records staff's events with one statement, which checks the cached snapshot against the database.
- * Returns null, with nothing stored, if that check fails.
+ * Returns null, with nothing stored, if that check fails or an event is not applied.
  */
 async function recordFromCache(context, batch) {
   const { database, realtime, clock } = context;
@@ -44,6 +44,8 @@ async function recordFromCache(context, batch) {
   if (!snapshot || !findViewer(snapshot, batch.user.id)?.isStaff) return null;
 
   const prepared = await prepareTripEvents({ ...context, now: clock.now() }, snapshot, batch, []);
+  // Other results leave `revision` unchanged, so it would not reveal a concurrent resend.
+  if (prepared.response.results.some((result) => result.status !== 'applied')) return null;
   const precondition = createSnapshotPrecondition(snapshot, batch.eventIds);
   if (!(await executeWritesIf(database, precondition, prepared.writes))) return null;
   prepared.publish();
