@@ -8,7 +8,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 const TRIP_PAGE_SIZE = 20;
 
-export function getLinkedRidersOptions(api) {
+function getLinkedRidersOptions(api) {
   return {
     queryKey: [QUERY_SCOPES.trips, 'linkedRiders'],
     queryFn: api.riderTrips.listLinkedRiders,
@@ -19,6 +19,16 @@ export function getLinkedRidersOptions(api) {
 export function useLinkedRiders() {
   const { api } = useServices();
   return useQuery({ ...getLinkedRidersOptions(api), refetchInterval: 5 * MINUTE_MS });
+}
+
+/** Returns a function that resolves to the user's current riders, or to the cached ones if the request fails. */
+export function useFetchLinkedRiders() {
+  const options = getLinkedRidersOptions(useServices().api);
+  const queryClient = useQueryClient();
+  return async function fetchLinkedRiders() {
+    await queryClient.prefetchQuery({ ...options, retry: false });
+    return queryClient.getQueryData(options.queryKey)?.items ?? [];
+  };
 }
 
 /** Queries a rider with their `organization` and the viewer's `role`. It is null once a link has ended. */

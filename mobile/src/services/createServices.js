@@ -1,3 +1,4 @@
+import { createAlertServices } from './alerts/createAlertServices';
 import { createApi } from './api';
 import { createDriverServices } from './driver/createDriverServices';
 import { createHttpClient } from './httpClient';
@@ -20,17 +21,20 @@ export function createServices({ adapters, apiUrl }) {
   };
   const livePositions = createLivePositions(core);
   const { stopDriverServices, ...driverServices } = createDriverServices(core);
+  const { stopAlertServices, ...alertServices } = createAlertServices(core);
   syncQueryCache(core);
   sessionStore.restoreSession();
 
   return {
     ...core,
     ...driverServices,
+    ...alertServices,
     livePositions,
 
     /** Stops the socket and every timer, as the end of the process would. */
     stopServices() {
       stopDriverServices();
+      stopAlertServices();
       core.realtime.closeSocket();
       core.queryClient.clear();
     },

@@ -1,23 +1,24 @@
+import { addCachedAlert } from './alerts/alertCache';
 import { invalidateScopes, QUERY_SCOPES } from './queryClient';
 
-function listAlertScopes({ kind, recipientType }) {
-  if (kind === 'link_requested') return [QUERY_SCOPES.alerts, QUERY_SCOPES.links];
+const ALL_SCOPES = Object.values(QUERY_SCOPES);
+
+function listOutdatedScopes({ kind, recipientType }) {
+  if (kind === 'link_requested') return [QUERY_SCOPES.links];
   // Dispatch screens apply `manifest:summary` events, which is cheaper than refetching a fleet's day.
-  return recipientType === 'dispatch'
-    ? [QUERY_SCOPES.alerts]
-    : [QUERY_SCOPES.alerts, QUERY_SCOPES.trips];
+  return recipientType === 'dispatch' ? [] : [QUERY_SCOPES.trips];
 }
 
 /** Refetches what socket events outdate, and removes a user's data from the device when they sign out. */
 export function syncQueryCache({ queryClient, persistOptions, realtime, sessionStore }) {
   // Events that were emitted while the socket was down are not replayed.
-  realtime.subscribe('connect', () => invalidateScopes(queryClient, Object.values(QUERY_SCOPES)));
-  realtime.subscribe('alert', (alert) => invalidateScopes(queryClient, listAlertScopes(alert)));
+  realtime.subscribe('connect', () => invalidateScopes(queryClient, ALL_SCOPES));
+  realtime.subscribe('alert', (alert) => {
+    addCachedAlert(queryClient, alert);
+    invalidateScopes(queryClient, listOutdatedScopes(alert));
+  });
   realtime.subscribe('refresh', ({ scope }) => {
-    invalidateScopes(
-      queryClient,
-      scope === 'trips' ? [QUERY_SCOPES.trips] : Object.values(QUERY_SCOPES),
-    );
+    invalidateScopes(queryClient, scope === 'trips' ? [QUERY_SCOPES.trips] : ALL_SCOPES);
   });
   sessionStore.subscribe(({ status }) => {
     if (status !== 'signed_out') return;

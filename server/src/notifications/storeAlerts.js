@@ -52,6 +52,15 @@ function createPush({ id, userId, createdAt, pushExpiresAt }) {
   return { notificationId: id, userId, availableAt: createdAt, expiresAt: pushExpiresAt };
 }
 
+/** An open app shows its own banner for an alert that is not silent and that no push brings to it. */
+function createSocketAlert(row, policySkipReason) {
+  return {
+    ...serializeNotification(row),
+    isSilent: Boolean(policySkipReason),
+    isPushQueued: !row.pushSkipReason,
+  };
+}
+
 /**
  * Returns the `notifications` for alerts, the `writes` that store them with their pushes, and
  * `publish()`, which sends them once those writes are committed. An alert is `{ kind, title, body,
@@ -67,7 +76,9 @@ export async function prepareAlerts({ database, now, pushGateway, pushWorker, re
     notifications: rows.map(serializeNotification),
     writes: [createNotificationWrite(rows), createPushWrite(pushes)],
     publish() {
-      for (const row of rows) realtime.publishAlert(row.userId, serializeNotification(row));
+      for (const [index, row] of rows.entries()) {
+        realtime.publishAlert(row.userId, createSocketAlert(row, skipReasons[index]));
+      }
       if (pushes.length > 0) pushWorker.requestDelivery();
     },
   };

@@ -107,10 +107,12 @@ test("an alert reaches its user's socket without a join", async () => {
 
   await sendStopEvent(driver, 'check_in', pickup);
 
-  assert.deepEqual(
-    [await connection.waitForPayload('alert')],
-    await listAlerts(guardian, 'check_in'),
-  );
+  const [storedAlert] = await listAlerts(guardian, 'check_in');
+  assert.deepEqual(await connection.waitForPayload('alert'), {
+    ...storedAlert,
+    isSilent: false,
+    isPushQueued: true,
+  });
 });
 
 test('an implied arrival sends no alert', async () => {

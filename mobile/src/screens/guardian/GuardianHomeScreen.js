@@ -7,6 +7,7 @@ import { useServices } from '../../context/ServicesProvider';
 import { useSession } from '../../context/SessionProvider';
 import { useNow } from '../../hooks/useClock';
 import { useLinkedRiders } from '../../hooks/useRiderTrips';
+import PushPermissionCard from '../alerts/PushPermissionCard';
 import RiderCard from './home/RiderCard';
 import NoRidersState from './NoRidersState';
 
@@ -49,6 +50,7 @@ export default function GuardianHomeScreen({ navigation }) {
       }
     >
       <ScrollContent onRefresh={() => Promise.all([query.refetch(), refetchAccount()])}>
+        <PushPermissionCard />
         <QueryContent query={query}>{renderRiders}</QueryContent>
       </ScrollContent>
     </Screen>

@@ -4,9 +4,9 @@ import QueryStatus, { getVisibleData } from '../../components/feedback/QueryStat
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { useLinkedRiders } from '../../hooks/useRiderTrips';
-import RiderChips from './map/RiderChips';
 import TripMap from './map/TripMap';
 import NoRidersState from './NoRidersState';
+import RiderChips from './RiderChips';
 import { describeUnavailableService } from './tripText';
 
 const NO_TRIP_STATE = {

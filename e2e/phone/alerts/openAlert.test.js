@@ -1,0 +1,121 @@
+import {
+  addGuardian,
+  createTripScenario,
+  listAlerts,
+  registerPushToken,
+  sendEvent,
+  sendEvents,
+  waitUntil,
+} from '@ridebell/dev/fixtures/index.js';
+import { screen } from '@testing-library/react-native';
+import { expectText, findControl, openTab, pressControl } from '../support/actions.js';
+import { launchConnectedApp, launchGuardianScenario } from '../support/guardianApp.js';
+import { createPhoneAdapters, launchApp, setUpPhoneServer } from '../support/phoneApp.js';
+
+const server = setUpPhoneServer();
+
+async function getLatestPushData(account) {
+  return (await server.listPushes(account)).at(-1).data;
+}
+
+function findHeader(name) {
+  return screen.findByRole('header', { name });
+}
+
+/** Returns a started scenario whose admin is also Maya's guardian, with the `data` of a check-in push. */
+async function createTwoRoleScenario() {
+  const scenario = await createTripScenario(server, { isStarted: true });
+  const { provider, admin, driver, riders, manifest, pickup } = scenario;
+  await addGuardian(provider, [riders[0]], { account: admin });
+  await registerPushToken(admin);
+  await sendEvent(driver, manifest, { kind: 'check_in', stopId: pickup.id });
+  return { ...scenario, data: await getLatestPushData(admin) };
+}
+
+test("a guardian's alert opens Map while its trip is in progress", async () => {
+  const { driver, manifest, pickup } = await launchGuardianScenario(server, { isStarted: true });
+  await sendEvent(driver, manifest, { kind: 'check_in', stopId: pickup.id });
+  await openTab('Alerts');
+
+  await pressControl(/Maya is on board/);
+
+  await expectText("Maya's drop-off");
+});
+
+test("a guardian's alert opens History once its trip has ended", async () => {
+  const { driver, manifest, pickup, dropoff } = await launchGuardianScenario(server, {
+    isStarted: true,
+  });
+  await sendEvents(driver, manifest, [
+    { kind: 'check_in', stopId: pickup.id },
+    { kind: 'check_out', stopId: dropoff.id },
+  ]);
+  await openTab('Alerts');
+
+  await pressControl(/Maya was dropped off/);
+
+  await expectText(/Got off \d\d:\d\d$/);
+  expect(await findControl('History')).toBeSelected();
+});
+
+test("a driver's alert opens Run Manifest", async () => {
+  const { admin, driver, manifest } = await createTripScenario(server);
+  await admin.api.post(`/manifests/${manifest.id}/announcements`, { message: 'Use the side gate' });
+  await launchApp(server, { account: driver });
+  await openTab('Alerts');
+
+  await pressControl(/Use the side gate/);
+
+  expect(await findHeader('Route 4 AM')).toBeOnTheScreen();
+});
+
+test('a push that launches the app opens its trip and is marked as read', async () => {
+  const { guardian, driver, manifest, pickup } = await createTripScenario(server, {
+    isStarted: true,
+  });
+  await registerPushToken(guardian);
+  await sendEvent(driver, manifest, { kind: 'check_in', stopId: pickup.id });
+  const adapters = createPhoneAdapters(server);
+  adapters.push.emitTap(await getLatestPushData(guardian));
+
+  await launchApp(server, { account: guardian, adapters });
+
+  await expectText("Maya's drop-off");
+  await waitUntil(async () => (await listAlerts(guardian, 'check_in'))[0].readAt);
+});
+
+test('a push for another role switches to that membership', async () => {
+  const { admin, data } = await createTwoRoleScenario();
+  const { adapters } = await launchConnectedApp(server, { account: admin });
+
+  adapters.push.emitTap(data);
+
+  await expectText("Maya's drop-off");
+  expect(screen.queryByLabelText('Board tab')).toBeNull();
+});
+
+test('a push for another role asks before it discards an open screen', async () => {
+  const { admin, data } = await createTwoRoleScenario();
+  const { adapters } = await launchConnectedApp(server, { account: admin });
+  await openTab('Alerts');
+  await pressControl('Alert settings');
+  await findHeader('Alert settings');
+  adapters.push.emitTap(data);
+
+  await pressControl('Stay here');
+
+  expect(await findHeader('Alert settings')).toBeOnTheScreen();
+});
+
+test('a push that was tapped while signed out opens nothing after the next sign-in', async () => {
+  const { guardian, data } = await createTwoRoleScenario();
+  const adapters = createPhoneAdapters(server);
+  adapters.push.emitTap(data);
+  const { services } = await launchApp(server, { adapters });
+  await expectText('Sign in');
+
+  await services.sessionStore.startSession(guardian);
+
+  await expectText('Track Bus 4');
+  expect(await findControl('Home tab')).toBeSelected();
+});

@@ -1,0 +1,65 @@
+import PillButton from '../../components/controls/PillButton';
+import IconTile from '../../components/display/IconTile';
+import ListRow from '../../components/display/ListRow';
+import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
+import { useServices } from '../../context/ServicesProvider';
+import { useSession } from '../../context/SessionProvider';
+import { useToast } from '../../context/ToastProvider';
+import { usePushRegistration } from '../../hooks/usePushRegistration';
+import { useStoredValue } from '../../hooks/useStoredValue';
+
+const DISPATCH_EXPLANATION = 'Hear about late starts, delays and no-shows while the app is closed.';
+
+const EXPLANATIONS_BY_ROLE = {
+  admin: DISPATCH_EXPLANATION,
+  dispatcher: DISPATCH_EXPLANATION,
+  driver: 'Hear about cancelled pickups and messages from dispatch.',
+  guardian: 'Know when the vehicle is near, and when your rider gets on and off.',
+  rider: 'Know when your vehicle is near or running late.',
+};
+
+/** Explains notifications before the system asks, and offers Settings after a denial. */
+export default function PushPermissionCard({ isDismissible = true }) {
+  const { links } = useServices().adapters;
+  const { user, membership } = useSession();
+  const { permission, requestPermission } = usePushRegistration();
+  const showToast = useToast();
+  const [dismissal, storeDismissal] = useStoredValue(`ridebell.pushCardDismissed.${user.id}`);
+
+  if (!permission || permission.isGranted || (isDismissible && dismissal !== null)) return null;
+
+  const showFailure = () =>
+    showToast("Allow notifications for Ridebell in your phone's Settings.", { tone: 'danger' });
+  const { canAskAgain } = permission;
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon={canAskAgain ? 'notifications' : 'notifications-off'} />}
+        title={canAskAgain ? 'Get alerts on this phone' : 'Notifications are off'}
+        subtitle={EXPLANATIONS_BY_ROLE[membership.role]}
+      />
+      <Row gap="smallGap">
+        <PillButton
+          label={canAskAgain ? 'Turn on notifications' : 'Open Settings'}
+          size="small"
+          fillsRow
+          onPress={() =>
+            (canAskAgain ? requestPermission() : links.openSettings()).catch(showFailure)
+          }
+        />
+        {isDismissible && (
+          <PillButton
+            label="Later"
+            variant="secondary"
+            size="small"
+            onPress={() => storeDismissal('true').catch(ignoreStorageError)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+// The card is hidden either way, and without the stored value it returns at the next launch.
+function ignoreStorageError() {}
