@@ -6,8 +6,10 @@ import { createPreviewAdapters } from './createPreviewAdapters';
 import './preview.css';
 
 const { hostname, search } = window.location;
-const apiUrl = new URLSearchParams(search).get('apiUrl') ?? getDevelopmentApiUrl(hostname);
+const parameters = new URLSearchParams(search);
+const apiUrl = parameters.get('apiUrl') ?? getDevelopmentApiUrl(hostname);
 const adapters = createPreviewAdapters();
+if (parameters.has('allowPush')) adapters.push.setPermission({ isGranted: true });
 const services = createServices({ adapters, apiUrl });
 
 // Playwright and the browser's console control the fakes through this.

@@ -56,7 +56,7 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       if (account)
         await page.addInitScript(storeSession, { token: account.token, userId: account.user.id });
-      await page.goto(`${previewUrl}/?apiUrl=${server.apiUrl}`);
+      await page.goto(`${previewUrl}/?apiUrl=${server.apiUrl}&allowPush`);
       return page;
     });
     await context.close();
