@@ -4,6 +4,7 @@ import { getDaysBetween, getLocalTime } from './time.js';
 export const STOP_TYPE_NOUNS = { pickup: 'pickup', dropoff: 'drop-off' };
 
 const METERS_PER_UNIT = { km: 1000, mi: 1609.344 };
+const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 const RELATIVE_DAY_LABELS = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Formats 'HH:mm' as '07:52' or '7:52 AM'. */
@@ -85,8 +86,12 @@ export function formatPlace(place) {
   return place.label || place.address;
 }
 
+/** Returns 'Maya' for 'Maya Chen', and for 'Chen, Maya' as rosters write it. */
 export function getFirstName(fullName) {
-  return fullName.split(' ')[0];
+  const [firstPart, secondPart] = fullName
+    .split(/\s*,\s*/)
+    .filter((part, index) => index === 0 || !NAME_SUFFIX_PATTERN.test(part));
+  return (secondPart || firstPart).split(' ')[0];
 }
 
 /** Returns the name that staff see: the manifest's own, or one such as '07:50 trip'. */

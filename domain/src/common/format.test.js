@@ -55,6 +55,8 @@ describe('formats', () => {
     [formatManifestName, [{ firstStopAt: createInstant('07:50') }, ORGANIZATION], '07:50 trip'],
     [formatManifestName, [{}, ORGANIZATION], 'Untitled trip'],
     [getFirstName, ['Maya Chen'], 'Maya'],
+    [getFirstName, ['Novak, Ella Rose'], 'Ella'],
+    [getFirstName, ['Omar Haddad, Jr.'], 'Omar'],
   ];
   for (const [formatValue, args, expectedText] of cases) {
     it(`${formatValue.name} returns "${expectedText}"`, () => {

@@ -118,7 +118,7 @@ test('a link request alerts admins and not dispatchers', async () => {
   await requestLink(provider);
 
   assert.deepEqual(await listAlertBodies(provider.admin, 'link_requested'), [
-    'Grace Chen asks to follow Maya Chen.',
+    'Grace Chen asks to follow “Maya Chen”.',
   ]);
   assert.deepEqual(await listAlerts(dispatcher, 'link_requested'), []);
 });

@@ -69,7 +69,7 @@ export function createLinkRequestMessage(user, { role, riderName }) {
   const request = role === 'rider' ? 'asks to link as the rider' : 'asks to follow';
   return {
     title: 'New link request',
-    body: `${formatAuthor({ user, role })} ${request} ${riderName}.`,
+    body: `${formatAuthor({ user, role })} ${request} “${riderName}”.`,
     namedUserId: user.id,
   };
 }
