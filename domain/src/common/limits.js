@@ -11,6 +11,7 @@ export const LIMITS = {
   announcementLength: 280,
   vehicleCapacity: 90,
   scheduleDays: 366,
+  closureDays: 31,
   importFileBytes: 10 * 1024 * 1024,
   importRowCount: 50_000,
   importColumnCount: 500,

@@ -43,3 +43,10 @@ export function summarizeManifest(manifest) {
     isActive: manifest.status === 'in_progress' || checkOutDueTimes.length > 0,
   };
 }
+
+/** A group has no check-ins, so it counts as on board once the vehicle has left its first stop. */
+export function countRidersOnBoard(summary) {
+  if (summary.kind !== 'group') return summary.onboardCount;
+  const hasBoarded = summary.status === 'in_progress' && summary.finishedStopCount > 0;
+  return hasBoarded ? summary.peakPassengerCount : 0;
+}

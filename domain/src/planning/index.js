@@ -1,6 +1,7 @@
 export * from './addRiderStops.js';
 export * from './availability.js';
 export * from './copyStops.js';
+export * from './dayTimeline.js';
 export * from './editorSchemas.js';
 export * from './editStops.js';
 export * from './initialPlans.js';

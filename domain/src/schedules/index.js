@@ -1,2 +1,4 @@
 export * from './expandSchedule.js';
 export * from './scheduleSchemas.js';
+export * from './closurePeriods.js';
+export * from './scheduleCalendar.js';

@@ -3,6 +3,7 @@ import {
   createDateRangeSchema,
   createIntegerSchema,
   dateSchema,
+  getDaysBetween,
   idSchema,
   LIMITS,
   listDistinct,
@@ -48,8 +49,21 @@ export const scheduleEndDateSchema = z.object({
   endDate: dateSchema,
 });
 
-export const closureInputSchema = z.object({
-  id: idSchema.optional(),
-  date: dateSchema,
-  note: eventNoteSchema,
-});
+/** Closes `date`, or every date from `date` through `endDate`. */
+export const closureInputSchema = z
+  .object({
+    id: idSchema.optional(),
+    date: dateSchema,
+    endDate: dateSchema.optional(),
+    note: eventNoteSchema,
+  })
+  .refine(({ date, endDate = date }) => date <= endDate, {
+    path: ['endDate'],
+    error: "The last day can't be before the first day",
+  })
+  .refine(({ date, endDate }) => !endDate || getDaysBetween(date, endDate) < LIMITS.closureDays, {
+    path: ['endDate'],
+    error: `Close at most ${LIMITS.closureDays} days at a time`,
+  });
+
+export const closureRemovalSchema = z.object({ endDate: dateSchema.optional() });

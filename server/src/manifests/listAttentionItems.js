@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@ridebell/domain';
+import { addDays, getLocalDate, SCHEDULE_END_NOTICE_DAYS } from '@ridebell/domain';
 import { and, between, eq, gt, gte, isNotNull, isNull, or } from 'drizzle-orm';
 import { serializeManifestSummary } from '../access/manifestViews.js';
 import { selectManifestSummaries } from '../db/manifestQueries.js';
@@ -7,7 +7,6 @@ import { createSinglePage } from '../http/pagination.js';
 import { IS_SCHEDULED_OR_RUNNING, isTodayOrLater } from './manifestConditions.js';
 
 const MAX_ITEMS_PER_KIND = 100;
-const SCHEDULE_END_NOTICE_DAYS = 14;
 
 async function listFirstManifests(database, organization, condition) {
   const summaries = await selectManifestSummaries(database)

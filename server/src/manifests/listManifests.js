@@ -51,6 +51,7 @@ export function listOrganizationManifests({ database, clock }, organization, que
     IS_LISTED,
     isInDateRange(query, organization, clock.now()),
     query.driverId && eq(manifests.driverId, query.driverId),
+    query.vehicleId && eq(manifests.vehicleId, query.vehicleId),
     query.status && eq(manifests.status, query.status),
   );
   return fetchManifestPage(selectManifestSummaries(database, DAY_LIST_COLUMNS), condition, query);

@@ -104,6 +104,16 @@ test('the day list filters by driver and status', async () => {
   assert.deepEqual(listValues(items, 'id'), [manifest.id]);
 });
 
+test('the day list filters by vehicle', async () => {
+  const fleet = await createFleet(server);
+  const manifest = await saveManifest(fleet);
+  await saveManifest(fleet, await addSecondAssignment(fleet));
+
+  const { items } = await fleet.api.get(`${fleet.path}/manifests?vehicleId=${fleet.vehicle.id}`);
+
+  assert.deepEqual(listValues(items, 'id'), [manifest.id]);
+});
+
 test("a manifest in progress stays in dispatch's list after midnight", async () => {
   const { fleet, manifest } = await createOvernightScenario();
 

@@ -47,6 +47,7 @@ const dateRangeQuerySchema = listQuerySchema.extend({
 
 const organizationQuerySchema = dateRangeQuerySchema.extend({
   driverId: idSchema.optional(),
+  vehicleId: idSchema.optional(),
   status: z.enum(MANIFEST_STATUSES).optional(),
 });
 

@@ -1,7 +1,16 @@
-import { deriveManifestState, formatCount, formatDate, getLocalDate } from '@ridebell/domain';
-import { and, eq, gte } from 'drizzle-orm';
+import {
+  deriveManifestState,
+  formatCount,
+  formatDate,
+  formatDateRange,
+  getLocalDate,
+  LIMITS,
+  listDates,
+} from '@ridebell/domain';
+import { and, between, eq, gte, or } from 'drizzle-orm';
 import { serializeManifestSummary } from '../access/manifestViews.js';
 import { lockAndLoadManifests, selectManifestSummaries } from '../db/manifestQueries.js';
+import { isAnyOf } from '../db/queryHelpers.js';
 import { closures, manifests } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { createFieldError, HttpError, requireResource } from '../http/errors.js';
@@ -24,20 +33,31 @@ export async function listClosures({ database, clock }, organization) {
   );
 }
 
-async function assertNoManifestsAffected(database, condition, date) {
+function isClosureBetween(orgId, startDate, endDate) {
+  return and(eq(closures.orgId, orgId), between(closures.date, startDate, endDate));
+}
+
+async function assertNoManifestsAffected(database, condition, datesText) {
+  const manifestCount = await database.$count(manifests, condition);
+  if (manifestCount === 0) return;
   const summaries = await selectManifestSummaries(database)
     .where(condition)
-    .orderBy(manifests.firstStopAt);
-  if (summaries.length === 0) return;
-  const message = `Closing on ${formatDate(date)} cancels ${formatCount(summaries.length, 'trip')}.`;
+    .orderBy(manifests.date, manifests.firstStopAt)
+    .limit(LIMITS.pageSize);
+  const message = `Closing on ${datesText} cancels ${formatCount(manifestCount, 'trip')}.`;
   throw new HttpError(409, 'confirmation_required', message, {
+    manifestCount,
     manifests: summaries.map(serializeManifestSummary),
   });
 }
 
-/** Adds a closure date and cancels its unstarted manifests, which needs `isConfirmed`. */
-export function createClosure(context, actor, { id, date, note }, { isConfirmed }) {
+/**
+ * Closes the open dates from `date` through `endDate`, and cancels their unstarted manifests, which
+ * needs `isConfirmed`. Returns the first new closure, which gets `id`.
+ */
+export function createClosure(context, actor, { id, date, endDate = date, note }, { isConfirmed }) {
   const orgId = actor.organization.id;
+  const datesText = formatDateRange(date, endDate);
   return runWithOrganizationLock(context, orgId, async (transaction) => {
     const { database, now } = transaction;
     if (date < getLocalDate(now, actor.organization.timeZone)) {
@@ -48,27 +68,34 @@ export function createClosure(context, actor, { id, date, note }, { isConfirmed 
         `${formatDate(date)} has already passed.`,
       );
     }
-    const [existingClosure] = await database
+    const storedClosures = await database
       .select()
       .from(closures)
-      .where(and(eq(closures.orgId, orgId), eq(closures.date, date)));
-    if (existingClosure) {
-      if (existingClosure.id === id) return existingClosure;
-      throw createFieldError(
-        409,
-        'already_closed',
-        'date',
-        `${formatDate(date)} is already a closure date.`,
-      );
+      .where(isClosureBetween(orgId, date, endDate));
+    const retriedClosure = storedClosures.find((closure) => closure.id === id);
+    const closedDates = storedClosures.map((closure) => closure.date);
+    const openDates = listDates(date, endDate).filter(
+      (rangeDate) => !closedDates.includes(rangeDate),
+    );
+    if (openDates.length === 0) {
+      if (retriedClosure) return retriedClosure;
+      throw createFieldError(409, 'already_closed', 'date', `${datesText} is already closed.`);
     }
-    const isAffected = and(eq(manifests.orgId, orgId), eq(manifests.date, date), IS_UNSTARTED);
-    if (!isConfirmed) await assertNoManifestsAffected(database, isAffected, date);
-    const [closure] = await database.insert(closures).values({ id, orgId, date, note }).returning();
+
+    const isAffected = and(
+      eq(manifests.orgId, orgId),
+      isAnyOf(manifests.date, openDates),
+      IS_UNSTARTED,
+    );
+    if (!isConfirmed) await assertNoManifestsAffected(database, isAffected, datesText);
+    const rows = openDates.map((openDate) => ({ orgId, date: openDate, note }));
+    if (!retriedClosure) rows[0].id = id;
+    const newClosures = await database.insert(closures).values(rows).returning();
     await cancelManifests(transaction, actor, await lockAndLoadManifests(database, isAffected), {
       note,
-      closureId: closure.id,
+      closureIdByDate: Object.fromEntries(newClosures.map((closure) => [closure.date, closure.id])),
     });
-    return closure;
+    return newClosures[0];
   });
 }
 
@@ -88,22 +115,33 @@ function restoreManifest(manifest, now) {
   return deriveManifestState(restoredManifest, now);
 }
 
-/** Removes a closure and returns the restored manifests, which are drafts where they now conflict. */
-export function deleteClosure(context, actor, closureId) {
-  const { organization } = actor;
-  return runWithOrganizationLock(context, organization.id, async (transaction) => {
+/** Deletes a closure and the later ones through `endDate`. Returns its `date` and all `closureIds`. */
+async function deleteClosureRows(database, orgId, closureId, endDate) {
+  const isFirstClosure = and(eq(closures.id, closureId), eq(closures.orgId, orgId));
+  const [firstClosure] = await database.select().from(closures).where(isFirstClosure);
+  const { date } = requireResource(firstClosure, 'closure date');
+  const deletedClosures = await database
+    .delete(closures)
+    .where(or(isFirstClosure, endDate && isClosureBetween(orgId, date, endDate)))
+    .returning();
+  return { date, closureIds: deletedClosures.map((closure) => closure.id) };
+}
+
+/**
+ * Removes a closure, and with `endDate` also the later ones through that date. Returns the restored
+ * manifests, which are drafts where they now conflict.
+ */
+export function deleteClosure(context, actor, closureId, { endDate }) {
+  const orgId = actor.organization.id;
+  return runWithOrganizationLock(context, orgId, async (transaction) => {
     const { database, now } = transaction;
-    const [closure] = await database
-      .delete(closures)
-      .where(and(eq(closures.id, closureId), eq(closures.orgId, organization.id)))
-      .returning();
-    const { date } = requireResource(closure, 'closure date');
+    const { date, closureIds } = await deleteClosureRows(database, orgId, closureId, endDate);
     const cancelledManifests = await lockAndLoadManifests(
       database,
       and(
-        eq(manifests.orgId, organization.id),
+        eq(manifests.orgId, orgId),
         gte(manifests.date, date),
-        eq(manifests.closureId, closureId),
+        isAnyOf(manifests.closureId, closureIds),
       ),
     );
     const edits = cancelledManifests.map((before) => ({

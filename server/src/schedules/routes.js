@@ -1,5 +1,6 @@
 import {
   closureInputSchema,
+  closureRemovalSchema,
   DISPATCH_ROLES,
   LIMITS,
   listQuerySchema,
@@ -112,20 +113,19 @@ export function createScheduleRouter(context) {
 
   router.post('/organizations/:orgId/closures', requireDispatch, async (request, response) => {
     const input = parseInput(closureInputSchema, request.body);
-    response
-      .status(201)
-      .json(
-        await createClosure(context, request.actor, input, {
-          isConfirmed: parseQueryFlag(request, 'confirm'),
-        }),
-      );
+    response.status(201).json(
+      await createClosure(context, request.actor, input, {
+        isConfirmed: parseQueryFlag(request, 'confirm'),
+      }),
+    );
   });
 
   router.delete(
     '/organizations/:orgId/closures/:id',
     requireDispatch,
-    async ({ actor, params }, response) => {
-      const restoredManifests = await deleteClosure(context, actor, params.id);
+    async ({ actor, params, query }, response) => {
+      const removal = parseInput(closureRemovalSchema, query);
+      const restoredManifests = await deleteClosure(context, actor, params.id, removal);
       response.json(createSinglePage(restoredManifests.map(serializeManifestSummary)));
     },
   );

@@ -10,7 +10,7 @@ import { listCancellationAlerts } from '../notifications/alerts/cancellationAler
 import { listLogRows, normalizeEvent } from './applyEventBatch.js';
 
 /** Cancels locked manifests as one action, so that each user gets one alert. */
-export function cancelManifests(transaction, actor, manifests, { note, closureId = null }) {
+export function cancelManifests(transaction, actor, manifests, { note, closureIdByDate = {} }) {
   const { now } = transaction;
   const changes = manifests
     .filter((manifest) => manifest.status !== 'cancelled')
@@ -24,7 +24,7 @@ export function cancelManifests(transaction, actor, manifests, { note, closureId
         throw createClosedManifestError(before, actor.organization);
       return {
         before,
-        after: { ...outcome.manifest, closureId },
+        after: { ...outcome.manifest, closureId: closureIdByDate[before.date] ?? null },
         events: listLogRows({ event, outcome }),
       };
     });

@@ -10,6 +10,7 @@ export default function ItemList({ items, renderRow, header, footer, keyExtracto
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       contentContainerStyle={styles.content}
     />
