@@ -1,19 +1,13 @@
-import { useServices } from '../../context/ServicesProvider';
-import { useToast } from '../../context/ToastProvider';
 import { useCurrentPoint } from '../../hooks/useCurrentPoint';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import PillButton from '../controls/PillButton';
 import Banner from '../feedback/Banner';
 import Row from '../layout/Row';
 
 /** Buttons that set the pin of a `usePlaceForm` form from the device's location or a used place. */
 export default function PinSources({ form, onChoosePlace }) {
-  const { links } = useServices().adapters;
-  const showToast = useToast();
+  const { openSettings } = useExternalApps();
   const { status, requestCurrentPoint } = useCurrentPoint(form.setPinFromDevice);
-
-  function openSettings() {
-    links.openSettings().catch(() => showToast("Settings couldn't open", { tone: 'danger' }));
-  }
 
   return (
     <>

@@ -3,7 +3,7 @@ import TextButton from '../../../components/controls/TextButton';
 import Row from '../../../components/layout/Row';
 import { useOrganization } from '../../../context/SessionProvider';
 import { spacing, touchTargets } from '../../../styles/tokens';
-import { useExternalApps } from '../useExternalApps';
+import { useExternalApps } from '../../../hooks/useExternalApps';
 
 /** Navigate, if there is a `place`, and Call dispatch, if the organization has a phone number. */
 export default function ExternalActions({ place }) {

@@ -2,7 +2,7 @@ import { isSharingOverdue, MINUTE_MS } from '@ridebell/domain';
 import Banner from '../../../components/feedback/Banner';
 import { useNow } from '../../../hooks/useClock';
 import { useSharingState, useStartSharing } from '../../../hooks/useLocationSharing';
-import { useExternalApps } from '../useExternalApps';
+import { useExternalApps } from '../../../hooks/useExternalApps';
 import { useIsStable } from '../useIsStable';
 
 // Sharing takes a moment to start, and that moment is not a problem to report.

@@ -3,19 +3,13 @@ import AppText from '../../../components/display/AppText';
 import Avatar from '../../../components/display/Avatar';
 import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
-import { useServices } from '../../../context/ServicesProvider';
-import { useToast } from '../../../context/ToastProvider';
+import { useExternalApps } from '../../../hooks/useExternalApps';
 import { joinDetails } from '../../../utils/text';
 
 /** A user's name, email and phone, none of them truncated. `children` follow the call button. */
 export default function ContactRow({ user: { displayName, email, phone }, note, children }) {
-  const { links } = useServices().adapters;
-  const showToast = useToast();
+  const { callPhone } = useExternalApps();
   const details = [email, joinDetails([note, phone])].filter(Boolean);
-
-  function callUser() {
-    links.callPhone(phone).catch(() => showToast("This device can't call", { tone: 'danger' }));
-  }
 
   return (
     <Row>
@@ -30,7 +24,11 @@ export default function ContactRow({ user: { displayName, email, phone }, note, 
       </Column>
       <Row gap="none">
         {Boolean(phone) && (
-          <IconButton icon="call-outline" label={`Call ${displayName}`} onPress={callUser} />
+          <IconButton
+            icon="call-outline"
+            label={`Call ${displayName}`}
+            onPress={() => callPhone(phone)}
+          />
         )}
         {children}
       </Row>

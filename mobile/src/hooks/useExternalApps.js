@@ -1,5 +1,5 @@
-import { useServices } from '../../context/ServicesProvider';
-import { useToast } from '../../context/ToastProvider';
+import { useServices } from '../context/ServicesProvider';
+import { useToast } from '../context/ToastProvider';
 
 /** Returns functions that open the phone's maps, dialer and settings, and show a failure. */
 export function useExternalApps() {
