@@ -24,7 +24,7 @@ export default function AddRidersSheet({ editor, onClose }) {
   return (
     <RiderSelectionSheet
       title="Add riders"
-      subtitle="Each gets a pickup and a drop-off at their usual places."
+      subtitle="Each gets their usual pickup and drop-off"
       lockedRiderIds={plan.stops.map((stop) => stop.riderId)}
       maxCount={Math.floor((LIMITS.stopsPerManifest - plan.stops.length) / STOPS_PER_RIDER)}
       limitMessage={`A manifest can have at most ${LIMITS.stopsPerManifest} stops`}

@@ -23,7 +23,7 @@ export default function RiderChoiceRow({ rider, selection }) {
   const isLocked = selection.isLocked(rider);
   return (
     <CheckRow
-      leading={<Avatar name={rider.name} />}
+      leading={<Avatar name={rider.name} tone={findPlaceProblem(rider) ? 'danger' : 'accent'} />}
       title={rider.name}
       subtitle={isLocked ? 'Already on this trip' : formatRiderDetails(rider)}
       isChecked={isLocked || selection.isSelected(rider)}

@@ -1,8 +1,9 @@
 import { formatDate, formatList } from '@ridebell/domain';
 import Banner from '../../../../components/feedback/Banner';
 
-/** A banner that names `dates`, or nothing without any. */
-export default function DateListBanner({ dates, maxCount, ...bannerProps }) {
+/** A banner that names `dates` below an optional `reason`, or nothing without any. */
+export default function DateListBanner({ dates, maxCount, reason, ...bannerProps }) {
   if (dates.length === 0) return null;
-  return <Banner {...bannerProps} message={formatList(dates.map(formatDate), maxCount)} />;
+  const dateList = formatList(dates.map(formatDate), maxCount);
+  return <Banner {...bannerProps} message={reason ? `${reason}\n${dateList}` : dateList} />;
 }

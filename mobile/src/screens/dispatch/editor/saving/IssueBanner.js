@@ -13,6 +13,11 @@ function openIssueSheet(editor, { field }, row) {
   else openSheet(plan.kind === 'group' ? 'newStop' : 'addRiders');
 }
 
+/** An overlap's message is too long for a title, so it goes below this one. */
+function formatOverlapTitle({ driver, vehicle }, { field }) {
+  return `${field === 'driverId' ? driver.name : vehicle.label} is busy`;
+}
+
 function formatRemainder(errorCount, warningCount) {
   if (errorCount > 0) return errorCount > 1 && `${errorCount - 1} more to fix.`;
   const otherWarnings =
@@ -22,15 +27,17 @@ function formatRemainder(errorCount, warningCount) {
 
 /** The plan's first error, or else its first warning, with the shortest way to resolve it. */
 export default function IssueBanner({ editor }) {
-  const { organization, visibleErrors: errors, stopRows, changePlan } = editor;
+  const { plan, organization, visibleErrors: errors, stopRows, changePlan } = editor;
   const { warnings } = editor.validation;
   const issue = errors[0] ?? warnings[0];
   if (!issue) return null;
 
   const { alternative } = issue;
   const isError = errors.length > 0;
+  const isOverlapError = isError && issue.code === 'overlap';
   const row = stopRows.find(({ stops }) => stops.some((stop) => stop.id === issue.stopId));
   const sentences = [
+    isOverlapError && issue.message,
     isError && row && `At ${formatTime(row.stops[0].scheduledAt, organization)}.`,
     alternative?.message ?? formatRemainder(errors.length, warnings.length),
   ];
@@ -44,7 +51,7 @@ export default function IssueBanner({ editor }) {
   return (
     <Banner
       tone={isError ? 'danger' : 'accent'}
-      title={issue.message}
+      title={isOverlapError ? formatOverlapTitle(plan, issue) : issue.message}
       message={sentences.filter(Boolean).join(' ')}
       action={action}
     />

@@ -19,8 +19,9 @@ export default function ScheduleReviewSheet({ saving, preview, onClose }) {
   const { dates, weekdays, conflicts } = preview;
   const conflictsByMessage = groupBy(conflicts, (conflict) => conflict.message);
   const dateLists = [
-    ...[...conflictsByMessage].map(([title, group]) => ({
-      title,
+    ...[...conflictsByMessage].map(([reason, group]) => ({
+      title: `Conflict on ${formatCount(group.length, 'date')}`,
+      reason,
       tone: 'danger',
       dates: group.map((conflict) => conflict.date),
     })),

@@ -11,7 +11,7 @@ export default function StopList({ editor, header }) {
   const { plan, organization, stopRows } = editor;
   const { vehicle } = editor.validation;
   const firstStopDate = getFirstStopDate(plan.stops, organization.timeZone);
-  const hasPassengers = stopRows.some((row) => row.occupancy.passengerCount > 0);
+  const hasChart = stopRows.length > 1 && stopRows.some((row) => row.occupancy.passengerCount > 0);
 
   return (
     <PaddedList
@@ -34,7 +34,7 @@ export default function StopList({ editor, header }) {
         />
       )}
       emptyState={<NoStopsCard editor={editor} />}
-      footer={hasPassengers ? <OccupancyChart stopRows={stopRows} vehicle={vehicle} /> : null}
+      footer={hasChart ? <OccupancyChart stopRows={stopRows} vehicle={vehicle} /> : null}
     />
   );
 }

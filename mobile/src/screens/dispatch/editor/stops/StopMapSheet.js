@@ -1,4 +1,4 @@
-import { formatTime, formatTimeRange, hasCoordinates, isRepeatingPlan } from '@ridebell/domain';
+import { formatTime, hasCoordinates, isRepeatingPlan } from '@ridebell/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import OptionRow from '../../../../components/controls/OptionRow';
@@ -12,11 +12,10 @@ import StopNumber from './StopNumber';
 import { formatRowSubtitle, formatRowTitle, getRowTone } from './stopRows';
 
 export default function StopMapSheet({ editor, onClose }) {
-  const { plan, organization, validation, stopRows } = editor;
+  const { plan, organization, stopRows } = editor;
   const { MapView, MapMarker, MapLine } = useServices().adapters.map;
   const [selectedId, setSelectedId] = useState(null);
   const [hasMapFailed, setHasMapFailed] = useState(false);
-  const { stops } = validation;
   const rows = stopRows.map((row, index) => ({ ...row, number: index + 1 }));
   const pinnedRows = rows.filter((row) => hasCoordinates(row.stops[0].place));
   const points = pinnedRows.map((row) => row.stops[0].place);
@@ -46,7 +45,7 @@ export default function StopMapSheet({ editor, onClose }) {
     <ModalSheet
       isTall
       title="Map"
-      subtitle={`${formatTimeRange(stops[0].scheduledAt, stops.at(-1).scheduledAt, organization)} · The line shows the order, not the roads`}
+      subtitle="The line shows the order, not the roads"
       onClose={onClose}
     >
       <MapView

@@ -38,7 +38,7 @@ export default function SuggestionSheet({ editor, onClose }) {
     <ModalSheet
       isTall
       title="Order and times"
-      subtitle="Estimated from distances. You can change any stop afterwards."
+      subtitle="An estimate that you can edit afterwards"
       footer={<PillButton label="Use these times" onPress={acceptSuggestion} />}
       onClose={onClose}
     >
