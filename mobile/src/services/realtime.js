@@ -62,12 +62,19 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') restartConnection();
   });
-  sessionStore.subscribe(restartConnection);
-  adapters.network.subscribeToConnectivity(skipBackoff);
-  adapters.appState.subscribeToForeground(skipBackoff);
+  const unsubscribeFunctions = [
+    sessionStore.subscribe(restartConnection),
+    adapters.network.subscribeToConnectivity(skipBackoff),
+    adapters.appState.subscribeToForeground(skipBackoff),
+  ];
 
   return {
-    closeSocket,
+    /** Closes the socket permanently. */
+    closeSocket() {
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      closeSocket();
+    },
+
     isConnected: () => socket.connected,
     joinManifest: (manifestId) => joinRoom('manifest', manifestId, { manifestId }),
     joinOrganization: (orgId) => joinRoom('organization', orgId, { orgId }),

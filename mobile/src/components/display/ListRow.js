@@ -10,6 +10,7 @@ export default function ListRow({
   title,
   titleTone,
   subtitle,
+  subtitleLineCount = 3,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" tone="neutral" size={18} />,
   style,
@@ -23,7 +24,7 @@ export default function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone="neutral" numberOfLines={3}>
+          <AppText variant="caption" tone="neutral" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -71,7 +71,7 @@ export default function TodayScreen() {
           <EmptyState
             icon="cafe-outline"
             title="No trips scheduled today"
-            message="You get an alert when dispatch assigns you one."
+            message="When dispatch assigns you a trip, it appears here and you get an alert."
           />
         )}
         {active.map((manifest) => (

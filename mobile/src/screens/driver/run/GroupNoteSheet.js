@@ -9,7 +9,7 @@ import { useRequestForm } from '../../../hooks/useRequestForm';
 const FORMS = {
   other: {
     title: 'What happened?',
-    subtitle: 'Dispatch and everyone who follows this trip will read it.',
+    subtitle: 'Dispatch, riders and guardians will read it.',
     label: 'Note',
     button: { label: 'Send update' },
     schema: z.object({

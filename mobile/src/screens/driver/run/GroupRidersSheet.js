@@ -24,6 +24,7 @@ export default function GroupRidersSheet({ manifest, onClose }) {
             leading={<RiderAvatar rider={rider} />}
             title={rider.name}
             subtitle={formatRiderNeeds({ rider })}
+            subtitleLineCount={0}
           />
         ))}
       </ScrollContent>

@@ -4,17 +4,20 @@ import { StyleSheet } from 'react-native';
 import PillButton from '../../../components/controls/PillButton';
 import IconLine from '../../../components/display/IconLine';
 import Row from '../../../components/layout/Row';
+import { getManifestStatusStyle } from '../../../utils/statusStyles';
+import { joinDetails } from '../../../utils/text';
 import SecondaryAction from '../SecondaryAction';
 import GroupNoteSheet from './GroupNoteSheet';
 
 const STATUSES_WITH_NOTE = ['other', 'cancelled'];
 
 /** The seven statuses of a group manifest. The one that the plan suggests is the primary action. */
-export default function GroupStatusActions({ manifest, isLocked, onRecord }) {
+export default function GroupStatusActions({ manifest, isLocked, onRecord, children }) {
   const [noteStatus, setNoteStatus] = useState(null);
-  if (manifest.status !== 'in_progress') return null;
+  if (manifest.status !== 'in_progress') return children;
 
   const { groupStatus: currentStatus, groupNote } = manifest;
+  const statusStyle = getManifestStatusStyle(manifest);
   const suggestedStatus = suggestGroupStatus(manifest);
   const recordStatus = (groupStatus, note) =>
     onRecord([{ kind: 'group_status', groupStatus, note }]);
@@ -30,7 +33,11 @@ export default function GroupStatusActions({ manifest, isLocked, onRecord }) {
 
   return (
     <>
-      {Boolean(groupNote) && <IconLine icon="chatbubble-outline" tone="accent" text={groupNote} />}
+      <IconLine
+        icon="megaphone-outline"
+        tone={statusStyle.tone}
+        text={joinDetails([`Status: ${statusStyle.label}`, groupNote])}
+      />
       <PillButton size="large" {...getButtonProps(suggestedStatus)} />
       <Row gap="smallGap" wraps>
         {GROUP_STATUSES.filter((status) => status !== suggestedStatus).map((status) => (
@@ -43,6 +50,7 @@ export default function GroupStatusActions({ manifest, isLocked, onRecord }) {
           />
         ))}
       </Row>
+      {children}
       {Boolean(noteStatus) && (
         <GroupNoteSheet
           groupStatus={noteStatus}

@@ -10,6 +10,14 @@ import { colors, radii, spacing, touchTargets } from '../../../styles/tokens';
 import { formatEventLabel, formatEventRiders } from '../stopText';
 import { createUndoEvents } from './undoEvents';
 
+const ACTION_TEXTS = {
+  start_manifest: 'Started',
+  arrive: 'Arrived',
+  check_in: 'Checked in',
+  check_out: 'Checked out',
+  no_show: 'No-show',
+  cancel_stop: 'Cancelled',
+};
 const MISSED_RIDE_KINDS = ['no_show', 'cancel_stop'];
 
 /** The latest action with its Undo, unless it was at `stopGroup`, which has an Undo of its own. */
@@ -19,7 +27,6 @@ export default function LastActionRow({ manifest, stopGroup, isLocked, onRecord 
   const [event] = events;
   if (!event || stopGroup?.stops.some((stop) => stop.id === event.stopId)) return null;
 
-  const label = formatEventLabel(event);
   const riderNames = formatEventRiders(manifest, events);
   const isMissedRide = MISSED_RIDE_KINDS.includes(event.kind);
   return (
@@ -29,7 +36,7 @@ export default function LastActionRow({ manifest, stopGroup, isLocked, onRecord 
         tone={isMissedRide ? 'danger' : 'success'}
       />
       <Column gap="none" fills>
-        <AppText variant="label">{`${label} at ${formatTime(event.at, organization)}`}</AppText>
+        <AppText variant="label">{`${ACTION_TEXTS[event.kind]} at ${formatTime(event.at, organization)}`}</AppText>
         {Boolean(riderNames) && (
           <AppText variant="caption" tone="neutral" numberOfLines={1}>
             {riderNames}
@@ -38,7 +45,7 @@ export default function LastActionRow({ manifest, stopGroup, isLocked, onRecord 
       </Column>
       <TextButton
         label="Undo"
-        accessibilityLabel={`Undo ${label}`}
+        accessibilityLabel={`Undo ${formatEventLabel(event)}`}
         icon="arrow-undo"
         disabled={isLocked}
         onPress={() => onRecord(createUndoEvents(events))}

@@ -1,3 +1,4 @@
+import { formatCount } from '@ridebell/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import SpringPressable from '../../../components/controls/SpringPressable';
@@ -8,16 +9,16 @@ import { getManifestStatusStyle } from '../../../utils/statusStyles';
 import GroupRidersSheet from './GroupRidersSheet';
 import OnboardSheet from './OnboardSheet';
 
-/** The header's chip: the count on board, or a group's status. It opens the list of those riders. */
+/** The header's chip: the count on board, or a group's size. It opens the list of those riders. */
 export default function OnboardButton({ manifest, onRecord }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { kind, isActive, onboardCount } = manifest;
+  const { kind, isActive, onboardCount, peakPassengerCount } = manifest;
   const isGroup = kind === 'group';
   if (!isActive && !isGroup) return <StatusChip {...getManifestStatusStyle(manifest)} />;
 
   const Sheet = isGroup ? GroupRidersSheet : OnboardSheet;
   const chipStyle = isGroup
-    ? getManifestStatusStyle(manifest)
+    ? { label: formatCount(peakPassengerCount, 'rider'), tone: 'info' }
     : { label: `${onboardCount} on board`, tone: onboardCount > 0 ? 'success' : 'neutral' };
   return (
     <>

@@ -31,6 +31,7 @@ export default function OnboardSheet({ manifest, onRecord, onClose }) {
             `${formatPlace(dropoff.place)} ${formatTime(dropoff.scheduledAt, organization)}`,
           formatRiderNeeds(pickup),
         ])}
+        subtitleLineCount={0}
         trailing={
           <PillButton
             label="Check-out"

@@ -33,6 +33,8 @@ export default function RiderChecklist({ stops, selectableStopIds, selectedStopI
         haveDifferentTimes && formatTime(stop.scheduledAt, organization),
         formatRiderNeeds(stop),
       ]),
+      // A rider's needs are never cut off.
+      subtitleLineCount: 0,
       style: styles.row,
     };
     if (!selectableStopIds.includes(stop.id)) {

@@ -24,6 +24,13 @@ export default function RunPanel({ run, stopGroup, isNext, onRecord, onShowNext 
   const actionProps = { manifest, isLocked, onRecord };
   const ManifestPanel = manifest.status === 'scheduled' ? StartPanel : EndedPanel;
   const Actions = manifest.kind === 'group' ? GroupStatusActions : StopActions;
+  const tripControls = (
+    <>
+      <ExternalActions place={stopGroup?.place} />
+      <SharingProblemBanner manifest={manifest} />
+      <LastActionRow stopGroup={stopGroup} {...actionProps} />
+    </>
+  );
 
   return (
     <>
@@ -37,14 +44,16 @@ export default function RunPanel({ run, stopGroup, isNext, onRecord, onShowNext 
             isNext={isNext}
             onShowNext={onShowNext}
           />
-          <Actions stopGroup={stopGroup} {...actionProps} />
+          <Actions key={stopGroup.id} stopGroup={stopGroup} {...actionProps}>
+            {tripControls}
+          </Actions>
         </>
       ) : (
-        <ManifestPanel {...actionProps} />
+        <>
+          <ManifestPanel {...actionProps} />
+          {tripControls}
+        </>
       )}
-      <ExternalActions place={stopGroup?.place} />
-      <LastActionRow stopGroup={stopGroup} {...actionProps} />
-      <SharingProblemBanner manifest={manifest} />
     </>
   );
 }

@@ -20,8 +20,11 @@ function listOfferedEvents(manifest, { stops, isOpen }) {
   return listDriverStopEvents(manifest, offeredStops);
 }
 
-/** The actions that the rules allow at a stop. At a shared one, all but Arrived apply to the selected riders. */
-export default function StopActions({ manifest, stopGroup, isLocked, onRecord }) {
+/**
+ * The actions that the rules allow at a stop, and `children`. At a shared stop, all but Arrived apply
+ * to the selected riders, and their checklist moves above `children` on arrival.
+ */
+export default function StopActions({ manifest, stopGroup, isLocked, onRecord, children }) {
   const [selectedStopIds, setSelectedStopIds] = useState([]);
   const isShared = stopGroup.stops.length > 1;
   const offeredEvents = listOfferedEvents(manifest, stopGroup);
@@ -62,6 +65,7 @@ export default function StopActions({ manifest, stopGroup, isLocked, onRecord })
           )}
         </Row>
       )}
+      {primaryKind === 'arrive' && children}
       {isShared && (
         <RiderChecklist
           stops={stopGroup.stops}
@@ -70,6 +74,7 @@ export default function StopActions({ manifest, stopGroup, isLocked, onRecord })
           onChange={setSelectedStopIds}
         />
       )}
+      {primaryKind !== 'arrive' && children}
     </>
   );
 }

@@ -7,7 +7,7 @@ import StatusChip from '../../../components/display/StatusChip';
 import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
 import { useOrganization } from '../../../context/SessionProvider';
-import { fontFamilies, spacing } from '../../../styles/tokens';
+import { fontFamilies } from '../../../styles/tokens';
 import { STOP_TYPE_STYLES } from '../../../utils/statusStyles';
 import { joinDetails } from '../../../utils/text';
 import {
@@ -34,7 +34,7 @@ export default function StopHeading({ manifest, stopGroup, isNext, onShowNext })
     : getStopGroupStateStyle(stopGroup);
 
   return (
-    <Column gap="tinyGap" style={styles.heading}>
+    <Column gap="tinyGap">
       {!isNext && (
         <TextButton
           label={manifest.isActive ? 'Back to next stop' : 'Back to trip'}
@@ -72,7 +72,6 @@ export default function StopHeading({ manifest, stopGroup, isNext, onShowNext })
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: -spacing.smallGap },
   backButton: { alignSelf: 'flex-start' },
   overlineRow: { minHeight: 24 },
   details: { fontFamily: fontFamilies.regular },

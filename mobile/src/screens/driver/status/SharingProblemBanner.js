@@ -26,8 +26,8 @@ export default function SharingProblemBanner({ manifest }) {
   const inactiveStatus = isSharingOverdue(manifest, now) ? 'overdue' : 'off';
   const status = sharingState.manifestId === manifest.id ? sharingState.status : inactiveStatus;
   const problem = manifest.status === 'in_progress' ? PROBLEMS[status] : undefined;
-  const isStable = useIsStable(Boolean(problem), DISPLAY_DELAY_MS);
-  if (!problem || !isStable) return null;
+  const isStable = useIsStable(status, DISPLAY_DELAY_MS);
+  if (!problem || (status === 'off' && !isStable)) return null;
 
   const onPress = status === 'permission_denied' ? openSettings : () => startSharing(manifest.id);
   return (

@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount, formatTime } from '@ridebell/domain';
+import { findNextStopGroup, formatCount, listStopGroups } from '@ridebell/domain';
 import PillButton from '../../../components/controls/PillButton';
 import ManifestProgress from '../../../components/manifests/ManifestProgress';
 import { useServices } from '../../../context/ServicesProvider';
-import { useOrganization } from '../../../context/SessionProvider';
 import { useLiveRun } from '../../../hooks/useDriverManifests';
-import { joinDetails } from '../../../utils/text';
 import CancellationBanner from '../status/CancellationBanner';
 import SharingProblemBanner from '../status/SharingProblemBanner';
 import DriverManifestCard from './DriverManifestCard';
+import NextStopTime from './NextStopTime';
 
 /** A manifest in progress, or a cancelled one that still has riders on board. */
 export default function ActiveManifestCard({ manifest }) {
   const navigation = useNavigation();
   const { positionPublisher } = useServices();
-  const organization = useOrganization();
-  const { id: manifestId, status, onboardCount, nextStopAt } = manifest;
+  const { id: manifestId, status, onboardCount } = manifest;
   const openManifest = () => navigation.navigate('RunManifest', { manifestId });
-  useLiveRun(manifestId);
+  const { run } = useLiveRun(manifestId);
+  const nextStopGroup = run && findNextStopGroup(listStopGroups(run.manifest));
 
   function resumeManifest() {
     positionPublisher.shareWithManifest(manifestId);
@@ -38,12 +37,10 @@ export default function ActiveManifestCard({ manifest }) {
   }
   return (
     <DriverManifestCard manifest={manifest} tone="success">
+      {nextStopGroup?.isOpen && <NextStopTime label="Next stop" stop={nextStopGroup} />}
       <ManifestProgress
         manifest={manifest}
-        detail={joinDetails([
-          onboardCount > 0 && `${onboardCount} on board`,
-          nextStopAt && `Next stop ${formatTime(nextStopAt, organization)}`,
-        ])}
+        detail={onboardCount > 0 && `${onboardCount} on board`}
       />
       <SharingProblemBanner manifest={manifest} />
       <PillButton label="Resume" size="large" onPress={resumeManifest} />

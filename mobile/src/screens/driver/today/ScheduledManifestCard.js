@@ -6,7 +6,7 @@ import SecondaryAction from '../SecondaryAction';
 import { useRecordEvents } from '../useRecordEvents';
 import CompactManifestCard from './CompactManifestCard';
 import DriverManifestCard from './DriverManifestCard';
-import FirstStopTime from './FirstStopTime';
+import NextStopTime from './NextStopTime';
 
 /** A manifest that can be started. `isNext` marks the one that the driver should start first. */
 export default function ScheduledManifestCard({ manifest, isNext }) {
@@ -22,7 +22,12 @@ export default function ScheduledManifestCard({ manifest, isNext }) {
   if (!manifest.stops) return <CompactManifestCard manifest={manifest} />;
   return (
     <DriverManifestCard manifest={manifest} tone={isNext ? 'accent' : undefined}>
-      {isNext && <FirstStopTime stop={manifest.stops.find(isOpenStop) ?? manifest.stops[0]} />}
+      {isNext && (
+        <NextStopTime
+          label="First stop"
+          stop={manifest.stops.find(isOpenStop) ?? manifest.stops[0]}
+        />
+      )}
       <ManifestFacts manifest={manifest} />
       <Row gap="smallGap">
         <SecondaryAction label="View stops" onPress={openManifest} />

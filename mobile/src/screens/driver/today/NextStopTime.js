@@ -18,13 +18,13 @@ function formatCountdown(minutes) {
   return minutes > 0 ? `in ${formatDuration(minutes)}` : `${formatDuration(-minutes)} ago`;
 }
 
-export default function FirstStopTime({ stop }) {
+export default function NextStopTime({ label, stop }) {
   const organization = useOrganization();
   const minutes = Math.ceil(getMinutesBetween(useNow(UPDATE_INTERVAL_MS), stop.scheduledAt));
   return (
     <Column gap="none">
       <AppText variant="caption" tone="neutral" numberOfLines={2}>
-        {`First stop at ${formatPlace(stop.place)}`}
+        {`${label} at ${formatPlace(stop.place)}`}
       </AppText>
       <Row isSpread wraps gap="tinyGap">
         <AppText variant="display" tone="accent">
