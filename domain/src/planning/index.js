@@ -7,7 +7,13 @@ export * from './editStops.js';
 export * from './initialPlans.js';
 export * from './optimizeStopOrder.js';
 export * from './planInputs.js';
-export { createPlan, getPlanStartDate, isRepeatingPlan, updatePlan } from './plans.js';
+export {
+  createPlan,
+  createTemplateStops,
+  getPlanStartDate,
+  isRepeatingPlan,
+  updatePlan,
+} from './plans.js';
 export { validateRepeatingManifest } from './repeatingManifests.js';
 export * from './repetition.js';
 export * from './resourceConflicts.js';

@@ -1,10 +1,4 @@
-import {
-  dateSchema,
-  DISPATCH_ROLES,
-  idSchema,
-  listManifestRiderIds,
-  sortScheduleStops,
-} from '@ridebell/domain';
+import { dateSchema, DISPATCH_ROLES, idSchema, summarizeSchedule } from '@ridebell/domain';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { authorizeOrganization } from '../access/organizationAccess.js';
 import { MANIFEST_DRIVER_COLUMNS, MANIFEST_VEHICLE_COLUMNS } from '../db/manifestQueries.js';
@@ -56,18 +50,6 @@ export async function storeSchedule(database, { driver, vehicle, riders, ...fiel
     .insert(schedules)
     .values(row)
     .onConflictDoUpdate({ target: schedules.id, set: row });
-}
-
-function summarizeSchedule(schedule) {
-  const { stops, ...summary } = schedule;
-  const sortedStops = sortScheduleStops(stops);
-  return {
-    ...summary,
-    stopCount: stops.length,
-    riderCount: listManifestRiderIds(schedule).length,
-    firstLocalTime: sortedStops[0]?.localTime ?? null,
-    lastLocalTime: sortedStops.at(-1)?.localTime ?? null,
-  };
 }
 
 /** Returns a page of schedules without their stops, those that end latest first. */

@@ -8,7 +8,7 @@ import Icon from '../display/Icon';
 import Row from '../layout/Row';
 
 /** Calls `onSearch(text)` when typing pauses. Change its `key` to clear it. */
-export default function SearchField({ label, onSearch }) {
+export default function SearchField({ label, autoFocus, onSearch }) {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const reportSearch = useEffectEvent(onSearch);
@@ -26,6 +26,7 @@ export default function SearchField({ label, onSearch }) {
         value={text}
         onChangeText={setText}
         maxLength={LIMITS.nameLength}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -14,7 +14,7 @@ export function createSchedulesApi(http) {
     listClosures: (orgId) => http.get(`/organizations/${orgId}/closures`),
     createClosure: (orgId, input, params) =>
       http.post(`/organizations/${orgId}/closures`, input, { params }),
-    deleteClosure: (orgId, closureId) =>
-      http.delete(`/organizations/${orgId}/closures/${closureId}`),
+    deleteClosure: (orgId, closureId, params) =>
+      http.delete(`/organizations/${orgId}/closures/${closureId}`, { params }),
   };
 }

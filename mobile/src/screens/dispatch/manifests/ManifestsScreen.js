@@ -1,35 +1,68 @@
-import IconButton from '../../../components/controls/IconButton';
-import EmptyState from '../../../components/feedback/EmptyState';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import Column from '../../../components/layout/Column';
 import Screen from '../../../components/layout/Screen';
-import QueryList from '../../../components/lists/QueryList';
-import ManifestCard from '../../../components/manifests/ManifestCard';
 import { useOrganization } from '../../../context/SessionProvider';
 import { useToday } from '../../../hooks/useClock';
+import { useClosures } from '../../../hooks/useClosures';
 import { useDayManifests } from '../../../hooks/useManifests';
+import AttentionBar from './attention/AttentionBar';
+import DayToolbar from './DayToolbar';
+import DayList from './list/DayList';
+import PlanningActions from './PlanningActions';
+import SelectionFooter from './selection/SelectionFooter';
+import SelectionHeaderActions from './selection/SelectionHeaderActions';
+import { useManifestSelection } from './selection/useManifestSelection';
+import DayTimeline from './timeline/DayTimeline';
+import WeekStrip from './week/WeekStrip';
 
+/** The route's optional `date` is the date shown. Without it, the screen follows today past midnight. */
 export default function ManifestsScreen({ navigation, route }) {
-  const organization = useOrganization();
-  const today = useToday(organization.timeZone);
+  const today = useToday(useOrganization().timeZone);
   const date = route.params?.date ?? today;
+  const isFocused = useIsFocused();
+  const [view, setView] = useState('list');
+  const [search, setSearch] = useState('');
   const query = useDayManifests(date);
-  const openEditor = () => navigation.navigate('ManifestEditor', { date });
+  const closures = useClosures().data?.items ?? [];
+  const selection = useManifestSelection(date, query.data);
+  const { isSelecting, selectedManifests } = selection;
+
+  function changeDate(newDate) {
+    selection.endSelection();
+    navigation.setParams({ date: newDate === today ? undefined : newDate });
+  }
+
+  const dayProps = { query, date, today, search, selection };
   return (
     <Screen
-      title="Manifests"
-      actions={<IconButton icon="add" label="New manifest" onPress={openEditor} />}
+      title={isSelecting ? `${selectedManifests.length} selected` : 'Manifests'}
+      actions={
+        isSelecting ? (
+          <SelectionHeaderActions selection={selection} search={search} />
+        ) : (
+          <PlanningActions date={date} />
+        )
+      }
+      footer={isSelecting && isFocused && <SelectionFooter selection={selection} />}
     >
-      <QueryList
-        query={query}
-        items={query.data}
-        emptyState={<EmptyState icon="calendar-outline" title="No trips scheduled today" />}
-        renderRow={(manifest) => (
-          <ManifestCard
-            manifest={manifest}
-            organization={organization}
-            onPress={() => navigation.navigate('ManifestDetail', { manifestId: manifest.id })}
-          />
+      <Column gap="none" hasScreenPadding>
+        <WeekStrip date={date} today={today} closures={closures} onChange={changeDate} />
+        <DayToolbar
+          view={view}
+          closure={closures.find((closure) => closure.date === date)}
+          onViewChange={setView}
+          onSearch={setSearch}
+        />
+      </Column>
+      <Column key={date} fills>
+        {view === 'list' ? (
+          <DayList {...dayProps} />
+        ) : (
+          <DayTimeline resourceType={view} {...dayProps} />
         )}
-      />
+      </Column>
+      {!isSelecting && search === '' && <AttentionBar />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import ScrollContent from '../../../../components/layout/ScrollContent';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useRequestForm } from '../../../../hooks/useRequestForm';
 
-const SIGN_OPTIONS = [
+export const SIGN_OPTIONS = [
   { value: -1, label: 'Earlier' },
   { value: 1, label: 'Later' },
 ];

@@ -1,0 +1,65 @@
+import { formatCount } from '@ridebell/domain';
+import { Animated, StyleSheet, View } from 'react-native';
+import AppText from '../../../../components/display/AppText';
+import { colors, spacing } from '../../../../styles/tokens';
+import { RECORD_TYPES } from '../../../../utils/recordTypes';
+import SpanBlock from './SpanBlock';
+import { LANE_HEIGHT, MAX_FONT_SCALE, NAME_COLUMN_WIDTH } from './timelineLayout';
+
+const LANE_GAP = 4;
+
+function getLaneTop(laneIndex) {
+  return LANE_GAP + laneIndex * (LANE_HEIGHT + LANE_GAP);
+}
+
+/** One driver's or vehicle's row of the timeline. */
+export default function ResourceTrack({ row, resourceType, hours, selection, pinnedStyle }) {
+  const { resource, lanes } = row;
+  const name = resource ? RECORD_TYPES[resourceType].getTitle(resource) : `No ${resourceType}`;
+  const isFree = lanes.length === 0;
+
+  return (
+    <View style={styles.row}>
+      <Animated.View
+        accessible
+        accessibilityLabel={`${name}, ${isFree ? 'free all day' : formatCount(lanes.flat().length, 'trip')}`}
+        style={[styles.nameCell, { height: getLaneTop(Math.max(1, lanes.length)) }, pinnedStyle]}
+      >
+        <AppText
+          variant="captionStrong"
+          tone={isFree || !resource ? 'neutral' : undefined}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      </Animated.View>
+      {lanes.map((lane, laneIndex) =>
+        // Index keys let FlashList reuse the blocks of a recycled row.
+        lane.map((manifest, index) => (
+          <SpanBlock
+            key={index}
+            manifest={manifest}
+            top={getLaneTop(laneIndex)}
+            hours={hours}
+            selection={selection}
+          />
+        )),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  nameCell: {
+    zIndex: 1,
+    justifyContent: 'center',
+    width: NAME_COLUMN_WIDTH,
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.tinyGap,
+    backgroundColor: colors.background,
+  },
+  name: { fontSize: 13 },
+});

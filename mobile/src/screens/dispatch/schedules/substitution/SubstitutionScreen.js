@@ -1,0 +1,67 @@
+import { formatCount } from '@ridebell/domain';
+import { useState } from 'react';
+import TimeZoneNotice from '../../../../components/display/TimeZoneNotice';
+import EmptyState from '../../../../components/feedback/EmptyState';
+import Screen from '../../../../components/layout/Screen';
+import Section from '../../../../components/layout/Section';
+import QueryList from '../../../../components/lists/QueryList';
+import { useOrganization } from '../../../../context/SessionProvider';
+import { useToday } from '../../../../hooks/useClock';
+import AffectedTripRow from './AffectedTripRow';
+import SubstitutionFields from './SubstitutionFields';
+import SubstitutionFooter from './SubstitutionFooter';
+import { useSubstitutionPreview } from './useSubstitutionPreview';
+
+const EMPTY_QUERY = { data: [], error: null };
+
+/** Replaces a driver or vehicle for a date range. The route takes `{ resourceType, originalId, date }`, each optional. */
+export default function SubstitutionScreen({ route }) {
+  const { timeZone } = useOrganization();
+  const today = useToday(timeZone);
+  const { date = today, ...initialResource } = route.params ?? {};
+  const [substitution, setSubstitution] = useState({
+    resourceType: initialResource.resourceType ?? 'driver',
+    originalId: initialResource.originalId,
+    substitute: null,
+    startDate: date,
+    endDate: date,
+  });
+  const { resourceType, originalId } = substitution;
+  const { query, trips } = useSubstitutionPreview(substitution);
+
+  const header = (
+    <>
+      <SubstitutionFields
+        substitution={substitution}
+        manifests={trips.map((trip) => trip.manifest)}
+        minDate={date < today ? date : today}
+        onChange={(changes) => setSubstitution({ ...substitution, ...changes })}
+      />
+      {trips.length > 0 && (
+        <>
+          <Section title={`${formatCount(trips.length, 'trip')} to reassign`} />
+          <TimeZoneNotice timeZone={timeZone} />
+        </>
+      )}
+    </>
+  );
+  const emptyTitle = originalId
+    ? `This ${resourceType} has no trips left on these dates`
+    : `Choose the ${resourceType} to see the trips that need a substitute`;
+
+  return (
+    <Screen
+      title="Substitution"
+      footer={<SubstitutionFooter substitution={substitution} trips={trips} />}
+    >
+      <QueryList
+        query={originalId ? query : EMPTY_QUERY}
+        items={trips}
+        canRefresh={false}
+        header={header}
+        emptyState={<EmptyState icon="swap-horizontal" tone="neutral" title={emptyTitle} />}
+        renderRow={(trip) => <AffectedTripRow trip={trip} />}
+      />
+    </Screen>
+  );
+}
