@@ -143,9 +143,9 @@ describe('map pins', () => {
   async function openSharedAddress() {
     const provider = await createProvider(server);
     const riders = await addRiders(provider, 2, { defaultPickup: UNPINNED_HOME });
-    await openRecordsMenuItem(provider.admin, 'Map pins');
+    const { adapters } = await openRecordsMenuItem(provider.admin, 'Map pins');
     await pressControl(UNPINNED_HOME.address);
-    return { provider, riders };
+    return { provider, riders, adapters };
   }
 
   async function savePin(point) {
@@ -171,6 +171,14 @@ describe('map pins', () => {
     await savePin(PIN);
 
     expect(await fetchPickups(provider, riders)).toMatchObject([PIN, PIN]);
+  });
+
+  test('the address can be copied for a maps app', async () => {
+    const { adapters } = await openSharedAddress();
+
+    await pressControl('Copy address');
+
+    expect(adapters.device.copiedTexts).toEqual([UNPINNED_HOME.address]);
   });
 
   test('saving without a pin is refused', async () => {

@@ -70,6 +70,16 @@ describe('the rider list', () => {
     await expectOnlyJonah();
   });
 
+  test('"Address changed" leaves out riders who have not moved', async () => {
+    const { provider, admin, riders } = await createTripScenario(server);
+    await admin.api.patch(`${provider.path}/riders/${riders[1].id}`, { defaultPickup: NEW_HOME });
+    await openRiderList(provider);
+
+    await pressControl('Address changed');
+
+    await expectOnlyJonah();
+  });
+
   test("the client filter shows only that client's riders", async () => {
     const provider = await createProvider(server);
     const client = await addClient(provider, { name: 'Oak Middle' });
@@ -122,6 +132,15 @@ test('a new rider is stored with their place, client and needs', async () => {
       needs: 'Booster seat',
     },
   ]);
+});
+
+test('"Trips" opens the upcoming trips of the rider', async () => {
+  const { admin, riders } = await createTripScenario(server);
+  await openRider(admin, riders[0]);
+
+  await pressControl('Trips');
+
+  await expectText(/Bus 4/);
 });
 
 test('setting a wheelchair lists the manifests that no longer fit', async () => {

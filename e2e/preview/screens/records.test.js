@@ -96,7 +96,7 @@ test('link requests', async ({ openApp, server }) => {
   const provider = await createProvider(server);
   await addRiders(provider, 3);
   await addRider(provider, { name: 'Mateo Chen', externalId: 'LE-20533' });
-  const grace = await requestLink(provider);
+  const grace = await requestLink(provider, { email: 'grace.chen@example.org' });
   await grace.api.patch('/me', { phone: '617 555 0142' });
   await requestLink(provider, {
     displayName: 'Guadalupe Reyes de la Fuente-Whitaker',

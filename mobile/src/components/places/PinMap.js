@@ -20,7 +20,7 @@ export default function PinMap({ form }) {
       {form.isPinOutdated && (
         <Banner
           tone="accent"
-          title="Set the pin for the new address"
+          title="Set the pin again"
           action={{ label: 'Keep old pin', onPress: form.keepPin }}
         />
       )}

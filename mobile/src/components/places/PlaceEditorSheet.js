@@ -5,6 +5,7 @@ import FormTextField from '../forms/FormTextField';
 import SubmitButton from '../forms/SubmitButton';
 import ScrollContent from '../layout/ScrollContent';
 import ModalSheet from '../sheets/ModalSheet';
+import CopyAddressButton from './CopyAddressButton';
 import PinMap from './PinMap';
 import PinSources from './PinSources';
 import UsedPlaceSheet from './UsedPlaceSheet';
@@ -74,8 +75,8 @@ export default function PlaceEditorSheet({
               />
             </>
           )}
-          <PinMap form={form} />
           <PinSources form={form} onChoosePlace={() => setIsChoosingPlace(true)} />
+          <PinMap form={form} />
           <FormTextField
             form={form}
             name="coordinates"
@@ -88,6 +89,7 @@ export default function PlaceEditorSheet({
             onChangeText={(text) => form.enterCoordinates(text)}
             onSubmitEditing={undefined}
           />
+          {isAddressFixed && <CopyAddressButton address={place.address} />}
           {Boolean(place && onRemove) && (
             <TextButton label="Remove place" tone="danger" onPress={removePlace} />
           )}

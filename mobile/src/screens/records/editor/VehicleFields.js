@@ -28,7 +28,7 @@ export default function VehicleFields({ form }) {
         form={form}
         name="capacity"
         label="Capacity"
-        hint="All passengers, including escorts and riders in wheelchairs"
+        hint="Includes escorts and riders in wheelchairs"
         keyboardType="number-pad"
       />
       <Card>

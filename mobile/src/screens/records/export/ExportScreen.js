@@ -39,7 +39,7 @@ export default function ExportScreen() {
           params={{ startDate, endDate }}
           icon="time"
           title="Trip log"
-          subtitle="The scheduled and recorded times of every stop."
+          subtitle="Every stop, with its scheduled time and the times that the driver recorded."
           buttonLabel="Share trip log"
         >
           <DateField label="From" value={startDate} onChange={changeStartDate} />

@@ -5,10 +5,10 @@ import Card from '../../../components/layout/Card';
 import ScrollContent from '../../../components/layout/ScrollContent';
 
 const FACTS = [
-  'One row per rider, under a row of column names.',
+  'Column names, then a row per rider.',
   'Only a name is required. Addresses, ID, client, needs and wheelchair are read too.',
   'Importing again updates your riders, and adds no duplicates.',
-  'Nothing is saved until you have checked the preview.',
+  'You see a preview before it is saved.',
 ];
 
 export default function FileStep() {

@@ -12,10 +12,10 @@ export default function PreviewRiderRow({ rider }) {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={joinDetails([
+        externalId && `ID ${externalId}`,
         defaultPickup && formatPlace(defaultPickup),
         defaultDropoff && `To ${formatPlace(defaultDropoff)}`,
         rider.clientName,
-        externalId && `ID ${externalId}`,
         rider.usesWheelchair && 'Wheelchair',
         defaultEscortCount > 0 && formatCount(defaultEscortCount, 'escort'),
         rider.needs,

@@ -22,7 +22,7 @@ export default function LinkRequestsScreen() {
   const matchBanner = (
     <Banner
       tone="info"
-      title={`${choices.exactMatchCount} requests name a rider exactly`}
+      title={`${choices.exactMatchCount} exact name matches`}
       action={{ label: 'Select all', onPress: choices.chooseExactMatches }}
     />
   );

@@ -26,7 +26,7 @@ export default function RiderList({ filter, requestCount, onFilterChange }) {
         <ShortcutCard
           icon="location"
           title={`${formatCount(unpinnedCount, 'address needs', 'addresses need')} a pin`}
-          subtitle="A stop can't be scheduled without one"
+          subtitle="Set them before you schedule"
           onPress={() => navigation.navigate('MissingPins')}
         />
       )}

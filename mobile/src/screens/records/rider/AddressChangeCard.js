@@ -39,7 +39,7 @@ export default function AddressChangeCard({ rider }) {
       <ListRow
         leading={<IconTile icon="swap-horizontal" />}
         title="Move their future stops?"
-        subtitle="Manifests and schedules still use the old place."
+        subtitle="They are still at the old place"
       />
       {rider.formerPlaces.map(({ field, place }) => (
         <IconLine

@@ -15,7 +15,7 @@ export default function OverloadedManifestsCard({ manifests }) {
       <ListRow
         leading={<IconTile icon="warning" tone="danger" />}
         title={formatCount(manifests.length, 'manifest no longer fits', 'manifests no longer fit')}
-        subtitle="Assign a vehicle with more wheelchair slots."
+        subtitle="Not enough wheelchair slots"
       />
       {manifests.slice(0, MAX_LISTED_MANIFESTS).map((summary) => (
         <OverloadedManifestRow key={summary.id} summary={summary} />

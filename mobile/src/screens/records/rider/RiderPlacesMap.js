@@ -34,5 +34,5 @@ export default function RiderPlacesMap({ rider }) {
 
 const styles = StyleSheet.create({
   // Without pointer events, a drag that starts on the map scrolls the screen.
-  map: { height: 140, borderRadius: radii.tile, pointerEvents: 'none' },
+  map: { height: 160, borderRadius: radii.tile, pointerEvents: 'none' },
 });

@@ -29,7 +29,7 @@ export default function RiderSummaryCard({ rider }) {
           )}
         </Row>
       )}
-      {Boolean(needs) && <IconLine icon="information-circle" iconTone="accent" text={needs} />}
+      {Boolean(needs) && <IconLine icon="information-circle" tone="accent" text={needs} />}
     </Card>
   );
 }
