@@ -7,6 +7,7 @@ import { createFakeLocation } from './location.js';
 import { createFakeMap } from './map/index.js';
 import { createFakePush } from './push.js';
 import { createFakeKeyValueStorage, createFakeSecureStorage } from './storage.js';
+import { createFakeStoreBilling } from './storeBilling.js';
 
 export { createFakeKeyValueStorage, createFakeSecureStorage };
 
@@ -27,6 +28,7 @@ export function createFakeAdapters(overrides = {}) {
     network: createFakeNetwork(),
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
+    storeBilling: createFakeStoreBilling(),
     ...overrides,
   };
 }

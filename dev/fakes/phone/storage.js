@@ -1,4 +1,5 @@
 const TOKEN_KEY = 'secureStorage.token';
+const TOKENS_TO_REVOKE_KEY = 'secureStorage.tokensToRevoke';
 
 /** The part of the Web Storage API that the fakes use. The preview passes `sessionStorage`. */
 function createMemoryStore() {
@@ -51,10 +52,17 @@ export function createFakeSecureStorage(store = createMemoryStore()) {
     async deleteToken() {
       store.removeItem(TOKEN_KEY);
     },
+    async readTokensToRevoke() {
+      if (readError) throw readError;
+      return JSON.parse(store.getItem(TOKENS_TO_REVOKE_KEY)) ?? [];
+    },
+    async writeTokensToRevoke(tokens) {
+      store.setItem(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens));
+    },
 
     // Controls
 
-    /** Makes `readToken` reject with `error`, until it is called with null. */
+    /** Makes every read reject with `error`, until it is called with null. */
     setReadError(error) {
       readError = error;
     },

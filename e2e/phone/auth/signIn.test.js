@@ -6,6 +6,7 @@ import { launchApp, setUpPhoneServer } from '../support/phoneApp.js';
 const server = setUpPhoneServer();
 
 async function submitSignIn({ email, password }) {
+  await pressControl('Sign in');
   await enterText('Email', email);
   await enterText('Password', password);
   await pressControl('Sign in');
@@ -47,6 +48,7 @@ test('a revoked session clears the token and returns to sign-in', async () => {
 
   await admin.api.post('/auth/logout');
 
-  await expectText('Sign in');
+  await expectText('You were signed out');
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
   expect(await adapters.secureStorage.readToken()).toBeNull();
 });

@@ -27,4 +27,7 @@ export const nativeAdapters = {
   network: createNetwork(),
   push: createPush(),
   secureStorage,
+  // A store's adapter has `purchaseSubscription(orgId)`, which resolves to a receipt for the server
+  // to verify, or to null if the user cancels. Without one, Settings shows the state only.
+  storeBilling: null,
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 const TOKEN_KEY = 'ridebell.sessionToken';
+const TOKENS_TO_REVOKE_KEY = 'ridebell.tokensToRevoke';
 const INSTALL_MARKER_KEY = 'ridebell.installMarker';
 
 // The location task reads the token while the phone is locked, which the default level refuses.
@@ -25,5 +26,14 @@ export const secureStorage = {
 
   deleteToken() {
     return SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS);
+  },
+
+  /** Resolves to the tokens of signed-out sessions that the server has not revoked yet. */
+  async readTokensToRevoke() {
+    return JSON.parse(await SecureStore.getItemAsync(TOKENS_TO_REVOKE_KEY, KEYCHAIN_OPTIONS)) ?? [];
+  },
+
+  writeTokensToRevoke(tokens) {
+    return SecureStore.setItemAsync(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS);
   },
 };

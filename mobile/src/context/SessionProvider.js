@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { useStore } from '../hooks/useStore';
 import { useStoredValue } from '../hooks/useStoredValue';
 import { PERSISTED_QUERY_OPTIONS, QUERY_SCOPES } from '../services/queryClient';
@@ -8,8 +8,10 @@ import { useServices } from './ServicesProvider';
 const SessionContext = createContext(null);
 
 /**
- * Returns `{ status, user, memberships, linkRequests, membership, selectMembership, accountError,
- * refetchAccount }`. `membership` is the active one that the user has chosen to act in.
+ * Returns `{ status, isExpired, user, memberships, linkRequests, membership, selectMembership,
+ * passwordPrompt, setPasswordPrompt, accountError, refetchAccount }`. `membership` is the active one
+ * that the user has chosen to act in. `passwordPrompt` is the reason to offer a new password after
+ * a sign-in: 'forgotten', 'revoked' or null.
  */
 export function useSession() {
   return useContext(SessionContext);
@@ -31,7 +33,8 @@ function findChosenMembership(memberships, chosenId) {
 
 export default function SessionProvider({ children }) {
   const { api, sessionStore } = useServices();
-  const { status, userId } = useStore(sessionStore);
+  const { status, userId, isExpired = false } = useStore(sessionStore);
+  const [passwordPrompt, setPasswordPrompt] = useState(null);
   const [chosenMembershipId, selectMembership] = useStoredValue('ridebell.membershipId');
   const {
     data: account,
@@ -51,10 +54,22 @@ export default function SessionProvider({ children }) {
       status: chosenMembershipId === undefined ? 'loading' : status,
       membership: findChosenMembership(account?.memberships ?? [], chosenMembershipId),
       selectMembership,
+      isExpired,
+      passwordPrompt,
+      setPasswordPrompt,
       accountError: blockingError,
       refetchAccount,
     }),
-    [account, blockingError, chosenMembershipId, refetchAccount, selectMembership, status],
+    [
+      account,
+      blockingError,
+      chosenMembershipId,
+      isExpired,
+      passwordPrompt,
+      refetchAccount,
+      selectMembership,
+      status,
+    ],
   );
   return <SessionContext value={session}>{children}</SessionContext>;
 }

@@ -1,20 +1,16 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useServices } from '../context/ServicesProvider';
 import { useSession } from '../context/SessionProvider';
 import LaunchScreen from '../screens/auth/LaunchScreen';
-import { navigationTheme } from '../styles/libraryThemes';
+import RootStack from './RootStack';
 import { selectRoutes } from './selectRoutes';
 
-const Stack = createStackNavigator();
+const EXPIRED_SESSION_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
 export default function RootNavigator() {
   const { device } = useServices().adapters;
   const session = useSession();
-  const { status, user, membership } = session;
+  const { status, isExpired, user, membership } = session;
 
   useEffect(() => {
     if (status !== 'loading') device.hideSplashScreen();
@@ -22,20 +18,15 @@ export default function RootNavigator() {
 
   const isReady = status === 'signed_out' || (status === 'signed_in' && Boolean(user));
   if (!isReady) return <LaunchScreen />;
+
+  const routes = selectRoutes(session);
+  const [firstRouteName] = Object.keys(routes);
   return (
-    // The key discards every screen and sheet of the previous user or role.
-    <NavigationContainer key={`${user?.id}:${membership?.id}`} theme={navigationTheme}>
-      <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
-          {Object.entries(selectRoutes(session)).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </Portal.Host>
-    </NavigationContainer>
+    // The key discards every screen and sheet of the previous user, role or sign-in step.
+    <RootStack
+      key={[user?.id, membership?.id, firstRouteName, isExpired].join(':')}
+      routes={routes}
+      initialState={isExpired ? EXPIRED_SESSION_STATE : undefined}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});

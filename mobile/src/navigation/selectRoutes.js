@@ -1,6 +1,11 @@
 import { ACCOUNT_ROUTES } from '../screens/account/routes';
 import { ALERT_ROUTES } from '../screens/alerts/routes';
-import { ONBOARDING_ROUTES, SIGNED_OUT_ROUTES } from '../screens/auth/routes';
+import {
+  NAME_PROMPT_ROUTES,
+  ONBOARDING_ROUTES,
+  PASSWORD_PROMPT_ROUTES,
+  SIGNED_OUT_ROUTES,
+} from '../screens/auth/routes';
 import { DETAIL_ROUTES } from '../screens/dispatch/detail/routes';
 import { EDITOR_ROUTES } from '../screens/dispatch/editor/routes';
 import { SCHEDULE_ROUTES } from '../screens/dispatch/schedules/routes';
@@ -33,8 +38,10 @@ const STACK_BY_ROLE = {
 };
 
 /** Returns the screens by route name for a session. The first is the one that opens. */
-export function selectRoutes({ status, membership }) {
+export function selectRoutes({ status, user, membership, passwordPrompt }) {
   if (status === 'signed_out') return SIGNED_OUT_ROUTES;
+  if (!user.displayName) return NAME_PROMPT_ROUTES;
+  if (passwordPrompt) return PASSWORD_PROMPT_ROUTES;
   if (!membership) return { ...ONBOARDING_ROUTES, ...ACCOUNT_ROUTES };
   return { ...STACK_BY_ROLE[membership.role], ...ALERT_ROUTES, ...ACCOUNT_ROUTES };
 }

@@ -2,10 +2,12 @@ import { createAlertServices } from './alerts/createAlertServices';
 import { createApi } from './api';
 import { createDriverServices } from './driver/createDriverServices';
 import { createHttpClient } from './httpClient';
+import { createInviteLinks } from './inviteLinks';
 import { createLivePositions } from './livePositions';
 import { createPersistOptions, createQueryClient } from './queryClient';
 import { createRealtime } from './realtime';
 import { createSessionStore } from './sessionStore';
+import { createSignOut } from './signOut';
 import { syncQueryCache } from './syncQueryCache';
 
 /** Builds everything that runs without React, from the device's `adapters` and the server's address. */
@@ -22,6 +24,8 @@ export function createServices({ adapters, apiUrl }) {
   const livePositions = createLivePositions(core);
   const { stopDriverServices, ...driverServices } = createDriverServices(core);
   const { stopAlertServices, ...alertServices } = createAlertServices(core);
+  const { signOut, stopRevocations } = createSignOut(core);
+  const inviteLinks = createInviteLinks(adapters);
   syncQueryCache(core);
   sessionStore.restoreSession();
 
@@ -29,12 +33,16 @@ export function createServices({ adapters, apiUrl }) {
     ...core,
     ...driverServices,
     ...alertServices,
+    inviteLinks,
     livePositions,
+    signOut,
 
     /** Stops the socket and every timer, as the end of the process would. */
     stopServices() {
       stopDriverServices();
       stopAlertServices();
+      stopRevocations();
+      inviteLinks.stopListening();
       core.realtime.closeSocket();
       core.queryClient.clear();
     },

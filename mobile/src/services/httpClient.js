@@ -25,7 +25,7 @@ export function createHttpClient({ apiUrl, sessionStore }) {
       // A late 401 for an earlier session must not end the current one.
       const hasCurrentToken =
         axiosError.config?.headers.Authorization === `Bearer ${sessionStore.getState().token}`;
-      if (error.status === 401 && hasCurrentToken) await sessionStore.endSession();
+      if (error.code === 'unauthenticated' && hasCurrentToken) await sessionStore.expireSession();
       throw error;
     },
   );

@@ -56,7 +56,7 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
   socket.on('connect', () => roomSubscriptions.forEach(emitJoin));
   // Socket.IO does not reconnect by itself after the server refuses or closes a connection.
   socket.on('connect_error', (error) => {
-    if (error.message === 'unauthenticated') sessionStore.endSession();
+    if (error.message === 'unauthenticated') sessionStore.expireSession();
     else if (!socket.active) scheduleRestart();
   });
   socket.on('disconnect', (reason) => {

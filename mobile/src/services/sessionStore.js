@@ -4,7 +4,7 @@ const USER_ID_KEY = 'ridebell.userId';
 const SIGNED_OUT_STATE = { status: 'signed_out', token: null, userId: null };
 
 /**
- * Holds `{ status, token, userId }`. `status` is 'loading', 'signed_out', 'signed_in', or
+ * Holds `{ status, token, userId, isExpired }`. `status` is 'loading', 'signed_out', 'signed_in', or
  * 'unreadable' when secure storage fails, which does not mean that the user has signed out.
  */
 export function createSessionStore({ secureStorage, keyValueStorage }) {
@@ -20,6 +20,11 @@ export function createSessionStore({ secureStorage, keyValueStorage }) {
       store.setState({ ...SIGNED_OUT_STATE, status: 'unreadable' });
       pendingRead = null;
     }
+  }
+
+  async function clearSession(state) {
+    store.setState(state);
+    await Promise.all([keyValueStorage.removeItem(USER_ID_KEY), secureStorage.deleteToken()]);
   }
 
   return {
@@ -39,9 +44,10 @@ export function createSessionStore({ secureStorage, keyValueStorage }) {
       store.setState({ status: 'signed_in', token, userId: user.id });
     },
 
-    async endSession() {
-      store.setState(SIGNED_OUT_STATE);
-      await Promise.all([keyValueStorage.removeItem(USER_ID_KEY), secureStorage.deleteToken()]);
-    },
+    /** Removes the session from this phone only. `services.signOut` also revokes it on the server. */
+    endSession: () => clearSession(SIGNED_OUT_STATE),
+
+    /** Removes a session that the server no longer accepts. */
+    expireSession: () => clearSession({ ...SIGNED_OUT_STATE, isExpired: true }),
   };
 }

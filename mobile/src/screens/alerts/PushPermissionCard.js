@@ -10,6 +10,7 @@ import { usePushRegistration } from '../../hooks/usePushRegistration';
 import { useStoredValue } from '../../hooks/useStoredValue';
 
 const DISPATCH_EXPLANATION = 'Hear about late starts, delays and no-shows while the app is closed.';
+const WAITING_EXPLANATION = 'Know as soon as your provider answers.';
 
 const EXPLANATIONS_BY_ROLE = {
   admin: DISPATCH_EXPLANATION,
@@ -37,7 +38,7 @@ export default function PushPermissionCard({ isDismissible = true }) {
       <ListRow
         leading={<IconTile icon={canAskAgain ? 'notifications' : 'notifications-off'} />}
         title={canAskAgain ? 'Get alerts on this phone' : 'Notifications are off'}
-        subtitle={EXPLANATIONS_BY_ROLE[membership.role]}
+        subtitle={membership ? EXPLANATIONS_BY_ROLE[membership.role] : WAITING_EXPLANATION}
       />
       <Row gap="smallGap">
         <PillButton

@@ -4,7 +4,8 @@ export function createAccountApi(http) {
     signInWithPassword: (input) => http.post('/auth/login', input),
     requestSignInCode: (input) => http.post('/auth/code/request', input),
     signInWithCode: (input) => http.post('/auth/code/verify', input),
-    signOut: () => http.post('/auth/logout'),
+    revokeSession: (token) =>
+      http.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } }),
     getAccount: () => http.get('/me'),
     updateProfile: (input) => http.patch('/me', input),
     changePassword: (input) => http.put('/me/password', input),

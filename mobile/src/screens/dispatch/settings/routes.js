@@ -1,3 +1,9 @@
-import StaffScreen from './StaffScreen';
+import OrganizationDetailsScreen from './OrganizationDetailsScreen';
+import InviteStaffScreen from './staff/InviteStaffScreen';
+import StaffScreen from './staff/StaffScreen';
 
-export const SETTINGS_ROUTES = { Staff: StaffScreen };
+export const SETTINGS_ROUTES = {
+  OrganizationDetails: OrganizationDetailsScreen,
+  Staff: StaffScreen,
+  InviteStaff: InviteStaffScreen,
+};

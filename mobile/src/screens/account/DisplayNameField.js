@@ -1,0 +1,14 @@
+import FormTextField from '../../components/forms/FormTextField';
+
+export default function DisplayNameField(fieldProps) {
+  return (
+    <FormTextField
+      name="displayName"
+      label="Your name"
+      autoCapitalize="words"
+      autoComplete="name"
+      autoCorrect={false}
+      {...fieldProps}
+    />
+  );
+}

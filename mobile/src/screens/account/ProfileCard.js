@@ -1,0 +1,35 @@
+import AppText from '../../components/display/AppText';
+import Avatar from '../../components/display/Avatar';
+import Icon from '../../components/display/Icon';
+import Card from '../../components/layout/Card';
+import Column from '../../components/layout/Column';
+import Row from '../../components/layout/Row';
+import { useSession } from '../../context/SessionProvider';
+import { joinDetails } from '../../utils/text';
+
+/** The user's name and contact details, as a button named `label`. */
+export default function ProfileCard({ label, icon, onPress }) {
+  const { displayName, email, phone } = useSession().user;
+  return (
+    <Card
+      accessibilityLabel={label}
+      aria-valuetext={joinDetails([displayName, email, phone])}
+      onPress={onPress}
+    >
+      <Row>
+        <Avatar name={displayName} size={56} />
+        <Column gap="none" fills>
+          <AppText variant="heading" numberOfLines={2}>
+            {displayName}
+          </AppText>
+          {[email, phone].filter(Boolean).map((detail) => (
+            <AppText key={detail} variant="caption" tone="neutral">
+              {detail}
+            </AppText>
+          ))}
+        </Column>
+        <Icon name={icon} tone="neutral" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,5 +1,0 @@
-import Screen from '../../components/layout/Screen';
-
-export default function ChooseRoleScreen() {
-  return <Screen title="Welcome" />;
-}

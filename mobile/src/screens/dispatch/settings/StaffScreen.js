@@ -1,5 +1,0 @@
-import Screen from '../../../components/layout/Screen';
-
-export default function StaffScreen() {
-  return <Screen title="Staff" />;
-}
