@@ -5,6 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { systemClock } from '@ridebell/server/src/adapters/systemClock.js';
 
 const PRODUCTION_ENTRY_URL = new URL('../../server/index.js', import.meta.url);
+// The same as in the `start` script of package.json.
+const NODE_ARGUMENTS = ['--heap-growing-percent=50'];
 const LISTENING_MESSAGE = 'Server is listening';
 const ERROR_LOG_PATTERN = /^\{"level":[56]0/;
 
@@ -33,7 +35,7 @@ export async function startServerProcess(
   let port = 0;
 
   async function start() {
-    child = spawn(process.execPath, [fileURLToPath(entryUrl)], {
+    child = spawn(process.execPath, [...NODE_ARGUMENTS, fileURLToPath(entryUrl)], {
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         DATABASE_URL: databaseUrl,
