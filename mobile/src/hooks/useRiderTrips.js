@@ -5,6 +5,7 @@ import { useSession } from '../context/SessionProvider';
 import { invalidateScopes, QUERY_SCOPES } from '../services/queryClient';
 import { getCurrentInstant } from './useClock';
 import { usePagedQuery } from './usePagedQuery';
+import { useRecord } from './useRecords';
 
 const TRIP_PAGE_SIZE = 20;
 
@@ -35,16 +36,15 @@ export function useFetchLinkedRiders() {
 export function useViewedRider(riderId) {
   const { api } = useServices();
   const { role, organization } = useSession().membership;
-  const linkedOptions = {
+  const isLinked = LINKED_ROLES.includes(role);
+  const linkedQuery = useQuery({
     ...getLinkedRidersOptions(api),
+    enabled: isLinked,
     select: ({ items }) => items.find((rider) => rider.id === riderId) ?? null,
-  };
-  const dispatchOptions = {
-    queryKey: [QUERY_SCOPES.records, organization.id, 'rider', riderId],
-    queryFn: () => api.records.getRecord(organization.id, 'rider', riderId),
-    select: (rider) => ({ ...rider, organization, role }),
-  };
-  return useQuery(LINKED_ROLES.includes(role) ? linkedOptions : dispatchOptions);
+  });
+  const { data: record, error, refetch } = useRecord('rider', isLinked ? null : riderId);
+  if (isLinked) return linkedQuery;
+  return { data: record && { ...record, organization, role }, error, refetch };
 }
 
 /** `period` is 'upcoming' or 'past'. */
