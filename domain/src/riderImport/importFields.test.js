@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
-import { columnMappingSchema, findColumnMappingError } from './importFields.js';
+import { describe, test } from 'node:test';
+import { assignColumn, columnMappingSchema, findColumnMappingError } from './importFields.js';
 
 test('columnMappingSchema removes the fields that have no header', () => {
   assert.deepEqual(columnMappingSchema.parse({ name: 'Kid', needs: null, client: '' }), {
@@ -22,4 +22,24 @@ test('a mapping with only a first name is invalid', () => {
 
 test('a mapping with a city and no street is invalid', () => {
   assert.match(findColumnMappingError({ name: 'A', dropoffCity: 'B' }), /street of the drop-off/);
+});
+
+describe('assignColumn', () => {
+  const MAPPING = { name: 'Student', client: 'School' };
+
+  test("replaces the column's previous field", () => {
+    const mapping = assignColumn(MAPPING, 'School', 'dropoffLabel');
+
+    assert.deepEqual(mapping, { name: 'Student', dropoffLabel: 'School' });
+  });
+
+  test('takes the field from the column that had it', () => {
+    const mapping = assignColumn(MAPPING, 'Nickname', 'name');
+
+    assert.deepEqual(mapping, { name: 'Nickname', client: 'School' });
+  });
+
+  test('unmaps the column when the field is null', () => {
+    assert.deepEqual(assignColumn(MAPPING, 'School', null), { name: 'Student' });
+  });
 });

@@ -1,10 +1,13 @@
 import {
   addClient,
   addDriverRecord,
+  addManifest,
   addStaffMember,
   addVehicle,
+  buildRideStops,
   createProvider,
   createTripScenario,
+  getInstantFromNow,
 } from '@ridebell/dev/fixtures/index.js';
 import { screen } from '@testing-library/react-native';
 import { enterText, expectText, pressControl, setSwitch } from '../support/actions.js';
@@ -51,6 +54,21 @@ test('deleting an assigned vehicle is refused with the name of its manifest', as
   await deleteVehicle();
 
   await expectText(/^Bus 4 is assigned to Route 4 AM/);
+});
+
+test('"Substitute" opens the substitution with every manifest that blocks a deletion', async () => {
+  const { provider, admin, driver, vehicle, riders } = await createTripScenario(server);
+  await addManifest(provider, {
+    driverId: driver.record.id,
+    vehicleId: vehicle.id,
+    stops: buildRideStops(riders, getInstantFromNow(server, 48 * 60)),
+  });
+  await openVehicle(admin);
+  await deleteVehicle();
+
+  await pressControl('Substitute');
+
+  await expectText('2 trips to reassign');
 });
 
 test('a deactivated driver is marked in the list', async () => {

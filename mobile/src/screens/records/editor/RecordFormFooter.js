@@ -19,6 +19,7 @@ export default function RecordFormFooter({ recordType, record, form, deletion })
       resourceType: recordType,
       originalId: record.id,
       date: blockingManifests[0].date,
+      endDate: blockingManifests.at(-1).date,
     });
   }
 

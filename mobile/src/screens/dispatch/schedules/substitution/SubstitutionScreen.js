@@ -14,17 +14,17 @@ import { useSubstitutionPreview } from './useSubstitutionPreview';
 
 const EMPTY_QUERY = { data: [], error: null };
 
-/** Replaces a driver or vehicle for a date range. The route takes `{ resourceType, originalId, date }`, each optional. */
+/** Replaces a driver or vehicle for a date range. The route takes `{ resourceType, originalId, date, endDate }`, each optional. */
 export default function SubstitutionScreen({ route }) {
   const { timeZone } = useOrganization();
   const today = useToday(timeZone);
-  const { date = today, ...initialResource } = route.params ?? {};
+  const { date = today, endDate = date, ...initialResource } = route.params ?? {};
   const [substitution, setSubstitution] = useState({
     resourceType: initialResource.resourceType ?? 'driver',
     originalId: initialResource.originalId,
     substitute: null,
     startDate: date,
-    endDate: date,
+    endDate,
   });
   const { resourceType, originalId } = substitution;
   const { query, trips } = useSubstitutionPreview(substitution);
