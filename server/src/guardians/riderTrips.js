@@ -16,7 +16,7 @@ import { unionAll } from 'drizzle-orm/pg-core';
 import { selectManifestSummaries } from '../db/manifestQueries.js';
 import { isAnyOf } from '../db/queryHelpers.js';
 import { manifests, stops } from '../db/schema/index.js';
-import { definePagination } from '../http/pagination.js';
+import { definePageSelection, definePagination } from '../http/pagination.js';
 import { listsAnyGroupRider } from '../manifests/manifestConditions.js';
 
 // Bounds the index scan for trips that were started and never finished.
@@ -38,26 +38,39 @@ function isUpcomingTrip(now) {
   );
 }
 
-/** Selects the first stop of each of a rider's trips that match `condition`. */
-function selectFirstStops(database, riderId, condition) {
-  const selectStops = (stopCondition) =>
-    database
-      .select({ id: stops.id, manifestId: stops.manifestId, scheduledAt: stops.scheduledAt })
-      .from(stops)
-      .innerJoin(manifests, eq(manifests.id, stops.manifestId))
-      .where(
-        and(
-          stopCondition,
-          condition,
-          isNull(stops.deletedAt),
-          manifests.isPublished,
-          isNull(manifests.deletedAt),
-        ),
-      );
-  return unionAll(
-    selectStops(and(eq(stops.riderId, riderId), eq(stops.type, 'pickup'))),
-    selectStops(and(listsAnyGroupRider([riderId]), eq(stops.seq, 1))),
+function listSortKeys(timeColumn, idColumn) {
+  return [
+    { column: timeColumn, schema: instantSchema, getValue: (row) => row.scheduledAt },
+    { column: idColumn, schema: idSchema, getValue: (row) => row.id },
+  ];
+}
+
+/** Returns a page of the first stops of a rider's trips that match `condition`. */
+function fetchFirstStops(database, { riderId, condition, isDescending }, pageQuery) {
+  // Each side of the union is limited to a page, so that neither reads the rider's whole history.
+  const selectStops = (timeColumn, stopCondition) =>
+    definePageSelection(listSortKeys(timeColumn, stops.id), { isDescending })(
+      database
+        .select({ id: stops.id, manifestId: stops.manifestId, scheduledAt: stops.scheduledAt })
+        .from(stops)
+        .innerJoin(manifests, eq(manifests.id, stops.manifestId)),
+      and(
+        stopCondition,
+        condition,
+        isNull(stops.deletedAt),
+        manifests.isPublished,
+        isNull(manifests.deletedAt),
+      ),
+      pageQuery,
+    );
+  const firstStops = unionAll(
+    selectStops(stops.scheduledAt, and(eq(stops.riderId, riderId), eq(stops.type, 'pickup'))),
+    selectStops(manifests.firstStopAt, and(listsAnyGroupRider([riderId]), eq(stops.seq, 1))),
   ).as('first_stops');
+  const fetchPage = definePagination(listSortKeys(firstStops.scheduledAt, firstStops.id), {
+    isDescending,
+  });
+  return fetchPage(database.select().from(firstStops), undefined, pageQuery);
 }
 
 async function loadTrips(database, riderId, manifestIds, now) {
@@ -92,21 +105,10 @@ async function loadTrips(database, riderId, manifestIds, now) {
 export async function listTripsOfRider({ database, clock }, riderId, { period, ...pageQuery }) {
   const now = clock.now();
   const isPast = period === 'past';
-  const firstStops = selectFirstStops(
+  const condition = isPast ? not(isUpcomingTrip(now)) : isUpcomingTrip(now);
+  const { items, nextCursor } = await fetchFirstStops(
     database,
-    riderId,
-    isPast ? not(isUpcomingTrip(now)) : isUpcomingTrip(now),
-  );
-  const fetchPage = definePagination(
-    [
-      { column: firstStops.scheduledAt, schema: instantSchema, getValue: (row) => row.scheduledAt },
-      { column: firstStops.id, schema: idSchema, getValue: (row) => row.id },
-    ],
-    { isDescending: isPast },
-  );
-  const { items, nextCursor } = await fetchPage(
-    database.select().from(firstStops),
-    undefined,
+    { riderId, condition, isDescending: isPast },
     pageQuery,
   );
   const tripById = indexById(

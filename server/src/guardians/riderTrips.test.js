@@ -172,3 +172,14 @@ test('past trips are listed latest first, including one that never started', asy
 
   assert.deepEqual(listPickupTimes(page), [getInstant('15:00'), getInstant('07:50')]);
 });
+
+test('past trips continue from an individual trip to a group trip', async () => {
+  const trip = await createTripScenario(server, { kind: 'group' });
+  await addReturnSchedule(trip, '2027-01-13');
+  server.clock.setInstant(getInstant('20:00', '2027-01-13'));
+  const { nextCursor } = await fetchTripPage(trip, { period: 'past', limit: 1 });
+
+  const page = await fetchTripPage(trip, { period: 'past', cursor: nextCursor });
+
+  assert.deepEqual(listPickupTimes(page), [getInstant('15:00'), getInstant('07:50')]);
+});

@@ -19,10 +19,10 @@ function decodeCursor(cursor, schema) {
 }
 
 /**
- * Defines keyset pagination over `sortKeys`, a list of `{ column, schema, getValue(row) }` that
- * orders rows uniquely. Returns `(query, condition, { limit, cursor }) => { items, nextCursor }`.
+ * Returns `(query, condition, { limit, cursor }) => query`, which limits a query to the rows of one
+ * page and the first row of the next. The parameters are those of `definePagination`.
  */
-export function definePagination(sortKeys, { isDescending = false } = {}) {
+export function definePageSelection(sortKeys, { isDescending = false } = {}) {
   const columns = sortKeys.map((key) => key.column);
   const cursorSchema = z.tuple(sortKeys.map((key) => key.schema));
 
@@ -32,11 +32,21 @@ export function definePagination(sortKeys, { isDescending = false } = {}) {
     return isDescending ? sql`${columns} < ${values}` : sql`${columns} > ${values}`;
   }
 
-  return async (query, condition, { limit, cursor }) => {
-    const rows = await query
+  return (query, condition, { limit, cursor }) =>
+    query
       .where(and(condition, createCursorCondition(cursor)))
       .orderBy(...columns.map(isDescending ? desc : asc))
       .limit(limit + 1);
+}
+
+/**
+ * Defines keyset pagination over `sortKeys`, a list of `{ column, schema, getValue(row) }` that
+ * orders rows uniquely. Returns `(query, condition, { limit, cursor }) => { items, nextCursor }`.
+ */
+export function definePagination(sortKeys, options) {
+  const selectPage = definePageSelection(sortKeys, options);
+  return async (query, condition, { limit, cursor }) => {
+    const rows = await selectPage(query, condition, { limit, cursor });
     const items = rows.slice(0, limit);
     const nextCursor =
       rows.length > limit ? encodeCursor(sortKeys.map((key) => key.getValue(items.at(-1)))) : null;

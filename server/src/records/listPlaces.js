@@ -12,13 +12,16 @@ export async function listPlaces({ database, clock }, organization, { search, li
     -GROUP_STOP_LOOKBACK_DAYS,
   );
   const searchedText = sql`lower(concat_ws(' ', place ->> 'label', place ->> 'address'))`;
+  // With a join in place of the array, PostgreSQL reads the stops of every manifest.
   const { rows } = await database.execute(sql`
     select place from (
       select unnest(array[default_pickup, default_dropoff]) as place from riders
         where org_id = ${organization.id} and deleted_at is null
       union all
-      select stops.place from stops join manifests on manifests.id = stops.manifest_id
-        where org_id = ${organization.id} and kind = 'group' and date >= ${firstDate}
+      select place from stops where manifest_id = any(array(
+        select id from manifests
+          where org_id = ${organization.id} and kind = 'group' and date >= ${firstDate}
+      ))
     ) as used_places
     where place ->> 'lat' is not null and ${containsText(searchedText, search.toLowerCase())}
     group by place

@@ -87,6 +87,9 @@ export const manifests = pgTable(
     index('manifests_scheduled_index')
       .on(table.firstStopAt)
       .where(sql`status = 'scheduled'`),
+    index('manifests_group_date_index')
+      .on(table.orgId, table.date, table.id)
+      .where(sql`kind = 'group'`),
     index('manifests_group_riders_index')
       .using('gin', table.riderIds)
       .where(sql`kind = 'group'`),

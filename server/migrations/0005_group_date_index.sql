@@ -1,0 +1,1 @@
+CREATE INDEX "manifests_group_date_index" ON "manifests" USING btree ("org_id","date","id") WHERE kind = 'group';
