@@ -54,6 +54,14 @@ test('Today and a trip before its start', async ({ demo, openApp }) => {
   await captureScreen(page, 'driver-early-start', 'Start this trip early?');
 });
 
+test('Today with upcoming trips', async ({ demo, openApp }) => {
+  const page = await openApp(demo.accounts.route4Driver);
+  await resumeWithLocation(page);
+  await pressControl(page, 'Back');
+
+  await captureScreen(page, 'driver-today-upcoming', 'Resume');
+});
+
 test('Today without trips', async ({ server, openApp }) => {
   const page = await openApp(await addDriver(await createProvider(server)));
 
