@@ -69,6 +69,27 @@ test("a driver's alert opens Run Manifest", async () => {
   expect(await findHeader('Route 4 AM')).toBeOnTheScreen();
 });
 
+test("dispatch's alert opens Manifest Detail", async () => {
+  const { admin, driver, manifest, pickup } = await createTripScenario(server, { isStarted: true });
+  await sendEvent(driver, manifest, { kind: 'no_show', stopId: pickup.id });
+  await launchApp(server, { account: admin });
+  await openTab('Alerts');
+
+  await pressControl(/Maya was not at the stop/);
+
+  expect(await findHeader('Route 4 AM')).toBeOnTheScreen();
+});
+
+test("an admin's alert about a link request opens Link requests", async () => {
+  const { admin } = await createTripScenario(server);
+  await launchApp(server, { account: admin });
+  await openTab('Alerts');
+
+  await pressControl(/New link request/);
+
+  expect(await findHeader('Link requests')).toBeOnTheScreen();
+});
+
 test('a push that launches the app opens its trip and is marked as read', async () => {
   const { guardian, driver, manifest, pickup } = await createTripScenario(server, {
     isStarted: true,

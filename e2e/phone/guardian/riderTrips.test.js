@@ -1,7 +1,7 @@
 import { createTripScenario, sendEvent, sendEvents } from '@ridebell/dev/fixtures/index.js';
 import { addDays, addMinutes, formatDate, formatDateRange, formatTime } from '@ridebell/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { chooseDate, expectNoText, expectText, pressControl } from '../support/actions.js';
+import { chooseDate, expectNoText, expectText, openTab, pressControl } from '../support/actions.js';
 import {
   addLaterManifest,
   addSecondProviderRider,
@@ -99,7 +99,7 @@ describe('"Not riding" for a date range', () => {
   test('can be undone from the list of trips', async () => {
     const scenario = await launchGuardianScenario(server);
     await addTodayAbsence(scenario.guardian, scenario);
-    await pressControl("Maya's trips");
+    await pressControl('Change');
 
     await pressControl(`Undo not riding ${formatDate(scenario.manifest.date)}`);
 
@@ -161,6 +161,20 @@ describe('the list of trips', () => {
 
     await expectText(`Arrived ${format(arrivedAt)} · Got on ${format(checkInAt)}`);
     await expectText(`Arrived ${format(checkOutAt)} · Got off ${format(checkOutAt)}`);
+  });
+
+  test("lets dispatch cancel a trip from the rider's record", async () => {
+    const scenario = await createTripScenario(server);
+    await launchApp(server, { account: scenario.admin });
+    await openTab('Records');
+    await pressControl('Riders');
+    await pressControl('Maya Chen');
+    await pressControl('Trips');
+
+    await pressControl('Not riding');
+
+    await expectText('Ride after all');
+    expect(await listPickupStates(scenario)).toEqual(['cancelled']);
   });
 
   test('is removed from the screen when the link is revoked', async () => {

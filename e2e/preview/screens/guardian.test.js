@@ -8,7 +8,13 @@ import {
 } from '@ridebell/dev/fixtures/index.js';
 import { postDemoPositions } from '@ridebell/dev/seed/index.js';
 import { addMinutes } from '@ridebell/domain';
-import { captureScreen, expectText, openTab, pressControl } from '../support/actions.js';
+import {
+  captureScreen,
+  expectText,
+  getControl,
+  openTab,
+  pressControl,
+} from '../support/actions.js';
 import { test } from '../support/previewTest.js';
 
 const ORGANIZATION = { phone: '617 555 0142' };
@@ -20,7 +26,8 @@ test("a guardian's riders at two providers", async ({ demo, openApp }) => {
 
   await pressControl(page, 'Track Bus 4');
   await captureScreen(page, 'guardian-map', /^Live · /);
-  await pressControl(page, 'Leo');
+  // A click that is retried while the sheet still moves would scroll the sheet's container.
+  await getControl(page, 'Leo').dispatchEvent('click');
   await captureScreen(page, 'guardian-map-next-trip', 'Erin Doyle');
 
   await openTab(page, 'Home');
@@ -46,7 +53,7 @@ test('not riding', async ({ server, openApp }) => {
   await pressControl(page, 'One or more days');
   await captureScreen(page, 'guardian-absence', 'First day');
   await pressControl(page, 'Mark as not riding');
-  await captureScreen(page, 'guardian-home-not-riding', 'Undo');
+  await captureScreen(page, 'guardian-home-not-riding', 'Change');
   await pressControl(page, "Maya's trips");
   await captureScreen(page, 'guardian-trips-absence', 'Ride after all');
 });

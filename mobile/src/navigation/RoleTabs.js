@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   label: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 15 },
   // Android selects a bundled font by family name alone, so the theme's weight is reset.
   badge: {
+    end: -9,
     fontFamily: fontFamilies.bold,
     fontWeight: 'normal',
     fontSize: 11,

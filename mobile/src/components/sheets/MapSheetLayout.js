@@ -43,7 +43,10 @@ export default function MapSheetLayout({
         {...mapProps}
         style={StyleSheet.absoluteFill}
         edgePadding={edgePadding}
-        onLoadFailure={() => setHasMapFailed(true)}
+        onLoadFailure={() => {
+          setHasMapFailed(true);
+          mapProps.onLoadFailure?.();
+        }}
       >
         {mapContent}
       </MapView>

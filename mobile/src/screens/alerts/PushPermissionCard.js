@@ -3,9 +3,8 @@ import IconTile from '../../components/display/IconTile';
 import ListRow from '../../components/display/ListRow';
 import Card from '../../components/layout/Card';
 import Row from '../../components/layout/Row';
-import { useServices } from '../../context/ServicesProvider';
 import { useSession } from '../../context/SessionProvider';
-import { useToast } from '../../context/ToastProvider';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { usePushRegistration } from '../../hooks/usePushRegistration';
 import { useStoredValue } from '../../hooks/useStoredValue';
 
@@ -22,16 +21,13 @@ const EXPLANATIONS_BY_ROLE = {
 
 /** Explains notifications before the system asks, and offers Settings after a denial. */
 export default function PushPermissionCard({ isDismissible = true }) {
-  const { links } = useServices().adapters;
+  const { openSettings } = useExternalApps();
   const { user, membership } = useSession();
   const { permission, requestPermission } = usePushRegistration();
-  const showToast = useToast();
   const [dismissal, storeDismissal] = useStoredValue(`ridebell.pushCardDismissed.${user.id}`);
 
   if (!permission || permission.isGranted || (isDismissible && dismissal !== null)) return null;
 
-  const showFailure = () =>
-    showToast("Allow notifications for Ridebell in your phone's Settings.", { tone: 'danger' });
   const { canAskAgain } = permission;
   return (
     <Card>
@@ -45,9 +41,7 @@ export default function PushPermissionCard({ isDismissible = true }) {
           label={canAskAgain ? 'Turn on notifications' : 'Open Settings'}
           size="small"
           fillsRow
-          onPress={() =>
-            (canAskAgain ? requestPermission() : links.openSettings()).catch(showFailure)
-          }
+          onPress={canAskAgain ? () => requestPermission().catch(openSettings) : openSettings}
         />
         {isDismissible && (
           <PillButton

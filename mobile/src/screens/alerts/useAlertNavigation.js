@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useConfirmation } from '../../context/ConfirmationProvider';
 import { useServices } from '../../context/ServicesProvider';
 import { useSession } from '../../context/SessionProvider';
+import { useSwitchMembership } from '../../hooks/useAccount';
 import { useMarkAlertRead } from '../../hooks/useAlerts';
 import { useFetchLinkedRiders } from '../../hooks/useRiderTrips';
 import { useStore } from '../../hooks/useStore';
@@ -13,14 +14,12 @@ import {
   selectStaffRoute,
 } from './alertRoutes';
 
-// The choice of membership applies even if it could not be stored for the next launch.
-function ignoreStorageError() {}
-
 /** Marks each tapped alert as read and opens its screen. Call it from the root stack's Tabs screen. */
 export function useAlertNavigation() {
   const navigation = useNavigation();
   const { tappedAlertStore } = useServices();
   const session = useSession();
+  const switchMembership = useSwitchMembership();
   const requestConfirmation = useConfirmation();
   const markAlertRead = useMarkAlertRead();
   const fetchLinkedRiders = useFetchLinkedRiders();
@@ -44,9 +43,9 @@ export function useAlertNavigation() {
   }
 
   // A switch mounts a new navigator, which opens the alert that is still in the store.
-  async function switchMembership(membership) {
+  async function requestSwitch(membership) {
     if (navigation.isFocused() || (await confirmSwitch(membership))) {
-      session.selectMembership(membership.id).catch(ignoreStorageError);
+      switchMembership(membership.id);
     } else {
       tappedAlertStore.setState(null);
     }
@@ -61,7 +60,7 @@ export function useAlertNavigation() {
   const openAlert = useEffectEvent(async (alert) => {
     const membership = findAlertMembership(alert, session);
     if (membership && membership.id !== session.membership.id) {
-      await switchMembership(membership);
+      await requestSwitch(membership);
       return;
     }
     tappedAlertStore.setState(null);

@@ -14,6 +14,7 @@ import Section from '../../components/layout/Section';
 import { useOrganization } from '../../context/SessionProvider';
 import { useToday } from '../../hooks/useClock';
 import { useAssignedManifests, useRuns } from '../../hooks/useDriverManifests';
+import PushPermissionCard from '../alerts/PushPermissionCard';
 import QueueStrip from './status/QueueStrip';
 import RejectedEvents from './status/RejectedEvents';
 import SharingStrip from './status/SharingStrip';
@@ -84,6 +85,7 @@ export default function TodayScreen() {
             isNext={index === 0 && active.length === 0}
           />
         ))}
+        <PushPermissionCard />
         {ended.length > 0 && renderSection('Finished', ended)}
         {[...groupBy(upcoming, (manifest) => manifest.date)].map(([date, dateManifests]) =>
           renderSection(formatRelativeDate(date, today), dateManifests),

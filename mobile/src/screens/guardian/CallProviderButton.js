@@ -1,18 +1,9 @@
 import IconButton from '../../components/controls/IconButton';
-import { useServices } from '../../context/ServicesProvider';
-import { useToast } from '../../context/ToastProvider';
+import { useExternalApps } from '../../hooks/useExternalApps';
 
 /** Calls the provider's dispatch phone. It renders nothing for a provider without one. */
 export default function CallProviderButton({ organization: { name, phone } }) {
-  const { links } = useServices().adapters;
-  const showToast = useToast();
-
-  function callProvider() {
-    links
-      .callPhone(phone)
-      .catch(() => showToast(`The call didn't start. Dial ${phone}.`, { tone: 'danger' }));
-  }
-
+  const { callPhone } = useExternalApps();
   if (!phone) return null;
-  return <IconButton icon="call-outline" label={`Call ${name}`} onPress={callProvider} />;
+  return <IconButton icon="call-outline" label={`Call ${name}`} onPress={() => callPhone(phone)} />;
 }

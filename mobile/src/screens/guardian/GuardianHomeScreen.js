@@ -7,6 +7,7 @@ import { useServices } from '../../context/ServicesProvider';
 import { useSession } from '../../context/SessionProvider';
 import { useNow } from '../../hooks/useClock';
 import { useLinkedRiders } from '../../hooks/useRiderTrips';
+import OwnLinkRequestCard from '../account/joining/OwnLinkRequestCard';
 import PushPermissionCard from '../alerts/PushPermissionCard';
 import RiderCard from './home/RiderCard';
 import NoRidersState from './NoRidersState';
@@ -25,7 +26,7 @@ function renderRiders({ items: riders }) {
 
 export default function GuardianHomeScreen({ navigation }) {
   const { device } = useServices().adapters;
-  const { user, refetchAccount } = useSession();
+  const { user, linkRequests, refetchAccount } = useSession();
   const query = useLinkedRiders();
   const now = useNow(MINUTE_MS);
 
@@ -52,6 +53,9 @@ export default function GuardianHomeScreen({ navigation }) {
       <ScrollContent onRefresh={() => Promise.all([query.refetch(), refetchAccount()])}>
         <PushPermissionCard />
         <QueryContent query={query}>{renderRiders}</QueryContent>
+        {linkRequests.map((request) => (
+          <OwnLinkRequestCard key={request.id} request={request} />
+        ))}
       </ScrollContent>
     </Screen>
   );

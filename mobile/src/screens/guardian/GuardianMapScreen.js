@@ -36,24 +36,30 @@ export default function GuardianMapScreen({ navigation, route }) {
   const riders = data?.items ?? [];
   const rider = riders.find(({ id }) => id === route.params?.riderId) ?? findDefaultRider(riders);
 
-  const header = (
-    <>
-      {riders.length > 1 && (
-        <RiderChips
-          riders={riders}
-          selectedId={rider.id}
-          onSelect={(riderId) => navigation.setParams({ riderId })}
-        />
-      )}
-      <QueryStatus query={query} />
-    </>
+  const riderChips = riders.length > 1 && (
+    <RiderChips
+      riders={riders}
+      selectedId={rider.id}
+      onSelect={(riderId) => navigation.setParams({ riderId })}
+    />
   );
+  const queryStatus = <QueryStatus query={query} />;
 
-  if (rider?.nextTrip) return <TripMap rider={rider} trip={rider.nextTrip} header={header} />;
+  if (rider?.nextTrip) {
+    return (
+      <TripMap
+        rider={rider}
+        trip={rider.nextTrip}
+        riderChips={riderChips}
+        queryStatus={queryStatus}
+      />
+    );
+  }
   return (
     <Screen title="Map">
       <ScrollContent onRefresh={query.refetch}>
-        {header}
+        {riderChips}
+        {queryStatus}
         {rider && <EmptyState tone="neutral" {...describeMissingTrip(rider)} />}
         {data && !rider && <NoRidersState />}
       </ScrollContent>

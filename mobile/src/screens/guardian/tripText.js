@@ -16,7 +16,7 @@ export function describeUnavailableService(organization) {
   return {
     icon: 'pause-circle',
     title: 'Service unavailable from provider',
-    message: `There is no tracking and there are no alerts. Ask ${organization.name} about trips.`,
+    message: `Tracking and alerts are off. Ask ${organization.name} about trips.`,
   };
 }
 
@@ -65,7 +65,7 @@ export function describeKeyTime(trip, { stop, estimate, now }, organization) {
   return { caption, instant };
 }
 
-/** Returns a sentence on why a trip is not going as planned, or null. */
+/** Returns a sentence on why a trip is not going as planned. It is empty otherwise. */
 export function describeTripProblem(trip, now) {
   if (trip.status === 'cancelled') {
     return joinDetails(['The rest of this trip was cancelled', trip.cancellationNote]);
@@ -74,7 +74,7 @@ export function describeTripProblem(trip, now) {
   if (trip.status === 'scheduled' && now > trip.pickupAt) {
     return "The driver hasn't started this trip yet";
   }
-  return trip.groupNote;
+  return joinDetails([trip.groupStatus === 'delayed' && 'Running late', trip.groupNote]);
 }
 
 const EVENT_STYLES = {
@@ -93,14 +93,20 @@ const EVENT_STYLES = {
 
 /** Returns the IconLine props for a rider's `latestEvent`. */
 export function describeLatestEvent(rider, now) {
-  const { kind, at, groupStatus, place, stopType } = rider.latestEvent;
+  const { organization, latestEvent } = rider;
+  const { kind, at, groupStatus, place, stopType } = latestEvent;
   const { icon, iconTone, label, ownLabel = label } = EVENT_STYLES[kind];
   const groupLabel = groupStatus !== 'other' && GROUP_STATUS_LABELS[groupStatus];
   const subject = groupLabel || (isOwnRider(rider) ? ownLabel : label);
-  const time = formatDayAndTime(at, now, rider.organization).replace(/^today /, '');
+  if (getLocalDate(at, organization.timeZone) !== getLocalDate(now, organization.timeZone)) {
+    return { icon, iconTone, text: `${subject} ${formatDayAndTime(at, now, organization)}` };
+  }
   // A check-out can be recorded at the ride's pickup, which is not where the rider got off.
   const isAtPlace = kind === 'check_out' ? stopType === 'dropoff' : kind !== 'cancel_stop';
-  const text = joinDetails([`${subject} ${time}`, isAtPlace && place && formatPlace(place)]);
+  const text = joinDetails([
+    `${subject} at ${formatTime(at, organization)}`,
+    isAtPlace && place && formatPlace(place),
+  ]);
   return { icon, iconTone, text };
 }
 

@@ -17,7 +17,7 @@ export default function LinkedAlertSettings({ settings, onChange }) {
         <Column gap="tinyGap">
           <ListRow
             title="Time to get ready"
-            subtitle="How long before it arrives you hear that the vehicle is near"
+            subtitle="“Vehicle is near” comes this long before it arrives"
           />
           <Row gap="smallGap" wraps>
             {APPROACH_THRESHOLD_OPTIONS.map((minutes) => (

@@ -26,13 +26,15 @@ export default function RiderCard({ rider }) {
 
   const { name, organization, nextTrip, cancelledTrip } = rider;
   const isLive = isTrackableTrip(nextTrip);
+  // The Track button names a live trip's vehicle. No-break spaces keep 'Bus 4' on one line.
+  const vehicleLabel = !isLive && nextTrip?.vehicleLabel.replaceAll(' ', '\u00a0');
   const tripsLabel = `${formatPossessive(rider)} trips`;
   return (
     <Card tone={isLive ? 'accent' : undefined} style={styles.card}>
       <ListRow
         leading={<Avatar name={name} tone={isLive ? 'accent' : 'info'} />}
         title={name}
-        subtitle={joinDetails([organization.name, nextTrip?.vehicleLabel])}
+        subtitle={joinDetails([organization.name, vehicleLabel])}
         trailing={nextTrip && <StatusChip {...getTripStyle(nextTrip)} />}
       />
       {cancelledTrip && <CancelledTripBanner rider={rider} trip={cancelledTrip} now={now} />}

@@ -14,8 +14,9 @@ import DriverCard from './DriverCard';
 import TripHeadline from './TripHeadline';
 import TripMarkers from './TripMarkers';
 
-const SHEET_HEIGHT = 370;
-const MAX_SHEET_FRACTION = 0.58;
+const SHEET_HEIGHT = 295;
+const SHEET_HEIGHT_WITH_CHIPS = 350;
+const MAX_SHEET_FRACTION = 0.6;
 const REFIT_DISTANCE_RATIO = 1.3;
 const MIN_REFIT_DISTANCE_METERS = 300;
 
@@ -25,31 +26,35 @@ function calculateDistanceLevel(position, stop) {
   return Math.round(Math.log(meters) / Math.log(REFIT_DISTANCE_RATIO));
 }
 
-/** A rider's next stop and, while the trip is in progress, its vehicle. `header` tops the sheet. */
-export default function TripMap({ rider, trip, header }) {
+/** A rider's next stop and, while the trip is in progress, its vehicle. `riderChips` and `queryStatus` are elements. */
+export default function TripMap({ rider, trip, riderChips, queryStatus }) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [recenterCount, setRecenterCount] = useState(0);
+  const [hasMapFailed, setHasMapFailed] = useState(false);
   const tracking = useTripTracking(trip, SECOND_MS);
   const { now, stop, position, estimate } = tracking;
   const problem = describeTripProblem(trip, now);
   const distanceLevel = position && calculateDistanceLevel(position, stop ?? trip.stops.at(-1));
+  const sheetHeight = riderChips ? SHEET_HEIGHT_WITH_CHIPS : SHEET_HEIGHT;
   const safeHeight = height - insets.top - insets.bottom;
 
   return (
     <MapSheetLayout
-      sheetFraction={Math.min(MAX_SHEET_FRACTION, SHEET_HEIGHT / safeHeight)}
+      sheetFraction={Math.min(MAX_SHEET_FRACTION, sheetHeight / safeHeight)}
       topInset={insets.top}
       mapProps={{
         accessibilityLabel: 'Trip map',
         fitPoints: [position, stop?.place].filter(Boolean),
         fitKey: [trip.id, stop?.id, distanceLevel, recenterCount].join(),
+        onLoadFailure: () => setHasMapFailed(true),
       }}
       mapContent={<TripMarkers trip={trip} tracking={tracking} />}
     >
       <OfflineStrip />
       <MapSheetScrollContent>
-        {header}
+        {riderChips}
+        {queryStatus}
         <TripHeadline rider={rider} trip={trip} tracking={tracking} />
         {isTrackableTrip(trip) && <TripProgress trip={trip} />}
         {Boolean(problem) && <IconLine icon="warning" tone="accent" text={problem} />}
@@ -63,7 +68,7 @@ export default function TripMap({ rider, trip, header }) {
           trip={trip}
           estimate={estimate}
           organization={rider.organization}
-          onRecenter={position && (() => setRecenterCount(recenterCount + 1))}
+          onRecenter={position && !hasMapFailed ? () => setRecenterCount(recenterCount + 1) : null}
         />
         <TimeZoneNotice timeZone={rider.organization.timeZone} />
       </MapSheetScrollContent>

@@ -2,25 +2,25 @@ import { canRemoveAbsence, formatDateRange } from '@ridebell/domain';
 import PillButton from '../../../components/controls/PillButton';
 import IconTile from '../../../components/display/IconTile';
 import ListRow from '../../../components/display/ListRow';
-import { getVisibleData } from '../../../components/feedback/QueryStatus';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import Card from '../../../components/layout/Card';
-import { useToast } from '../../../context/ToastProvider';
 import { useAbsences, useDeleteAbsence } from '../../../hooks/useRiderTrips';
+import { useRunAction } from '../../../hooks/useRunAction';
 
 /** A rider's current and future absences. */
 export default function AbsenceList({ rider }) {
-  const showToast = useToast();
-  const absences = getVisibleData(useAbsences(rider.id))?.items ?? [];
+  const runAction = useRunAction();
+  const { data, error, refetch } = useAbsences(rider.id);
   const deleteAbsence = useDeleteAbsence();
 
   function removeAbsence(absence) {
-    deleteAbsence.mutateAsync(absence.id).then(
-      () => showToast('Those days are no longer marked as not riding'),
-      (error) => showToast(error.message, { tone: 'danger' }),
-    );
+    runAction(() => deleteAbsence.mutateAsync(absence.id), {
+      successMessage: 'Those days are no longer marked as not riding',
+    });
   }
 
-  return absences.map((absence) => {
+  if (!data) return <ErrorBanner error={error} onRetry={refetch} />;
+  return data.items.map((absence) => {
     const dates = formatDateRange(absence.startDate, absence.endDate);
     const canRemove = canRemoveAbsence(absence, rider.role);
     const undoButton = (

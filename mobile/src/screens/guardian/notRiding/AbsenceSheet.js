@@ -38,7 +38,7 @@ export default function AbsenceSheet({ rider, initialDate, onClose }) {
   return (
     <ModalSheet
       title="Days not riding"
-      subtitle={`${formatPossessive(rider)} pickups on these days are cancelled, also any that are booked later.`}
+      subtitle={`${formatPossessive(rider)} pickups on these days will be cancelled, including any booked later.`}
       hasUnsavedChanges={form.isDirty}
       footer={<SubmitButton form={form} label="Mark as not riding" />}
       onClose={onClose}
