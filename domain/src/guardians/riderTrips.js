@@ -38,8 +38,9 @@ export function isCancelledTrip(trip) {
   return trip.kind === 'group' ? trip.status === 'cancelled' : trip.stops[0].state === 'cancelled';
 }
 
-/** Returns the first open stop from the last visited one onward, since a group's driver can skip a status. */
+/** Returns the stop that the vehicle is at or goes to next. A group's passed stop can still be pending. */
 export function findNextTripStop({ stops }) {
+  const currentStop = stops.find((stop) => stop.state === 'arrived');
   const visitedIndex = stops.findLastIndex((stop) => stop.arrivedAt);
-  return stops.slice(Math.max(0, visitedIndex)).find(isOpenStop) ?? null;
+  return currentStop ?? stops.slice(visitedIndex + 1).find(isOpenStop) ?? null;
 }

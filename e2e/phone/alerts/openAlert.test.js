@@ -58,13 +58,14 @@ test("a guardian's alert opens History once its trip has ended", async () => {
   expect(await findControl('History')).toBeSelected();
 });
 
-test("a driver's alert opens Run Manifest", async () => {
+test("a driver's push that launches the app opens Run Manifest", async () => {
   const { admin, driver, manifest } = await createTripScenario(server);
+  await registerPushToken(driver);
   await admin.api.post(`/manifests/${manifest.id}/announcements`, { message: 'Use the side gate' });
-  await launchApp(server, { account: driver });
-  await openTab('Alerts');
+  const adapters = createPhoneAdapters(server);
+  adapters.push.emitTap(await getLatestPushData(driver));
 
-  await pressControl(/Use the side gate/);
+  await launchApp(server, { account: driver, adapters });
 
   expect(await findHeader('Route 4 AM')).toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ test("a group trip shows its status and the driver's note, and can't be cancelle
   });
 
   await expectText('Delayed');
-  await expectText('Roadworks');
+  await expectText('Running late · Roadworks');
   expect(screen.queryByText('Not riding')).toBeNull();
 });
 

@@ -88,7 +88,7 @@ test('a delayed and a cancelled group trip', async ({ server, openApp }) => {
   const delay = { groupStatus: 'delayed', note: 'Roadworks on Storrow Drive' };
   await sendEvent(driver, manifest, { kind: 'group_status', ...delay });
   const page = await openApp(guardian);
-  await captureScreen(page, 'guardian-home-group', delay.note);
+  await captureScreen(page, 'guardian-home-group', /^Running late/);
 
   await sendEvent(admin, manifest, { kind: 'cancel_manifest', note: 'The museum is closed' });
   await captureScreen(page, 'guardian-home-cancelled', 'The museum is closed');

@@ -23,7 +23,7 @@ export default function IncomingAlertBanner() {
 
   useSocketEvent('alert', (newAlert) => {
     const isShownBySystem = newAlert.isPushQueued && pushStatus === 'registered';
-    if (newAlert.isSilent || isShownBySystem) return;
+    if (newAlert.isSilent || isShownBySystem || !adapters.appState.isForeground()) return;
     setAlert(newAlert);
     adapters.device.playHapticFeedback('success');
     AccessibilityInfo.announceForAccessibility(`${newAlert.title}. ${newAlert.body}`);

@@ -10,7 +10,7 @@ import { joinDetails } from '../../../utils/text';
 import CallProviderButton from '../CallProviderButton';
 
 function formatEarlierStops({ earlierPlaceCount }) {
-  if (earlierPlaceCount === 0) return 'Your stop is next';
+  if (earlierPlaceCount === 0) return 'Yours is next';
   return `${formatCount(earlierPlaceCount, 'stop')} before yours`;
 }
 
