@@ -1,5 +1,6 @@
 export * from './src/common/index.js';
 export * from './src/accounts/index.js';
+export * from './src/dispatch/index.js';
 export * from './src/driving/index.js';
 export * from './src/guardians/index.js';
 export * from './src/manifests/index.js';

@@ -37,9 +37,8 @@ export function findNextStopGroup(stopGroups) {
   );
 }
 
-/** Lists `{ kind, stopId }` for each stop event that a driver can record at one of `stops`. */
-export function listDriverStopEvents(manifest, stops) {
-  if (isUnstartedManifest(manifest)) return [];
+/** Lists `{ kind, stopId }` for each stop event that can be recorded at one of `stops`. */
+export function listAllowedStopEvents(manifest, stops) {
   const unfinishedStops = new Set(stops.filter((stop) => !isFinishedStop(stop)));
   return listRides(manifest.stops).flatMap((ride) =>
     [ride.pickup, ride.dropoff]
@@ -48,6 +47,11 @@ export function listDriverStopEvents(manifest, stops) {
         listAllowedStopEventKinds(manifest, ride, stop).map((kind) => ({ kind, stopId: stop.id })),
       ),
   );
+}
+
+/** Before Start, only dispatch and linked users can change a ride. */
+export function listDriverStopEvents(manifest, stops) {
+  return isUnstartedManifest(manifest) ? [] : listAllowedStopEvents(manifest, stops);
 }
 
 /** Returns the group status that follows when a group manifest goes as planned. */

@@ -33,3 +33,15 @@ export function listStopUndoTargets(manifest, stops) {
     listLatestRideEvents(listRides(manifest.stops)).filter((event) => stopIds.has(event.stopId)),
   );
 }
+
+/** Lists the events of the latest action on the rides that start or end at one of `stops`. */
+export function listRideUndoTargets(manifest, stops) {
+  const rides = listRides(manifest.stops).filter(
+    ({ pickup, dropoff }) => stops.includes(pickup) || stops.includes(dropoff),
+  );
+  return selectLatestAction(listLatestRideEvents(rides));
+}
+
+export function createUndoEvents(targetEvents) {
+  return targetEvents.map((event) => ({ kind: 'undo_event', targetEventId: event.id }));
+}

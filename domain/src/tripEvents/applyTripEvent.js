@@ -1,3 +1,4 @@
+import { summarizeManifest } from '../manifests/index.js';
 import {
   applyCancellationEvent,
   applyGroupStatusEvent,
@@ -32,4 +33,19 @@ export function applyTripEvent(manifest, event) {
   if (outcome.status !== 'applied') return { ...outcome, manifest };
   const lastEventAt = manifest.lastEventAt > event.at ? manifest.lastEventAt : event.at;
   return { ...outcome, manifest: { ...outcome.manifest, lastEventAt } };
+}
+
+/** Applies `events` in order. Returns the `manifest`, the `appliedEvents` and the first `rejection`. */
+export function applyTripEvents(initialManifest, events, byRole) {
+  const appliedEvents = [];
+  let manifest = initialManifest;
+  let rejection = null;
+  for (const event of events) {
+    const outcome = applyTripEvent(manifest, { ...event, byRole });
+    manifest = outcome.manifest;
+    if (outcome.status === 'applied') appliedEvents.push(event);
+    if (outcome.status === 'rejected') rejection ??= outcome;
+  }
+  if (appliedEvents.length > 0) manifest = { ...manifest, ...summarizeManifest(manifest) };
+  return { manifest, appliedEvents, rejection };
 }

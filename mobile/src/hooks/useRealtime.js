@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesProvider';
 import { useStore } from './useStore';
 
@@ -24,6 +24,18 @@ export function useManifestRoom(manifestId) {
 export function useOrganizationRoom(orgId) {
   const { realtime } = useServices();
   useEffect(() => realtime.joinOrganization(orgId), [orgId, realtime]);
+}
+
+/** Whether the room of a manifest or organization is joined, and its latest positions have arrived. */
+export function useIsRoomJoined(roomId) {
+  const store = useServices().realtime.joinedRoomIdsStore;
+  return useSyncExternalStore(store.subscribe, () => store.getState().includes(roomId));
+}
+
+/** Returns `formatPosition(position)`, and renders again only when a position changes that text. */
+export function useLivePositionText(manifestId, formatPosition) {
+  const store = useServices().livePositions.getPositionStore(manifestId);
+  return useSyncExternalStore(store.subscribe, () => formatPosition(store.getState()));
 }
 
 /** Returns the latest position of a manifest whose room is joined, or null. */

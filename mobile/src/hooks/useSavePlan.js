@@ -45,8 +45,8 @@ export function useSavePlan(source, creationId) {
   });
 }
 
-/** The mutation takes the id of a draft that has become a schedule. */
-export function useDeleteReplacedDraft() {
+/** The mutation takes the id of a draft. */
+export function useDeleteDraft() {
   const { api } = useServices();
   return useMutation({
     mutationFn: (manifestId) => api.manifests.deleteDraft(manifestId),

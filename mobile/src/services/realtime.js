@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { createStore } from './createStore';
 
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 const REFUSED_CONNECTION_DELAY_MS = 3000;
@@ -14,6 +15,7 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     auth: (sendCredentials) => sendCredentials({ token: sessionStore.getState().token }),
   });
   const roomSubscriptions = new Set();
+  const joinedRoomIdsStore = createStore([]);
   let retryTimer = null;
 
   function closeSocket() {
@@ -35,8 +37,15 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     if (isReachable && !socket.connected) restartConnection();
   }
 
-  function emitJoin({ roomType, payload }) {
-    socket.emit(`${roomType}:join`, payload, ({ code }) => {
+  function setRoomJoined(id, isJoined) {
+    const otherIds = joinedRoomIdsStore.getState().filter((joinedId) => joinedId !== id);
+    joinedRoomIdsStore.setState(isJoined ? [...otherIds, id] : otherIds);
+  }
+
+  function emitJoin(subscription) {
+    const { roomType, id, payload } = subscription;
+    socket.emit(`${roomType}:join`, payload, ({ ok, code }) => {
+      if (roomSubscriptions.has(subscription)) setRoomJoined(id, ok);
       if (code === 'server_error') scheduleRestart();
     });
   }
@@ -49,7 +58,9 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     return () => {
       roomSubscriptions.delete(subscription);
       const isStillFollowed = [...roomSubscriptions].some((other) => other.id === id);
-      if (socket.connected && !isStillFollowed) socket.emit(`${roomType}:leave`, payload);
+      if (isStillFollowed) return;
+      setRoomJoined(id, false);
+      if (socket.connected) socket.emit(`${roomType}:leave`, payload);
     };
   }
 
@@ -60,6 +71,7 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     else if (!socket.active) scheduleRestart();
   });
   socket.on('disconnect', (reason) => {
+    joinedRoomIdsStore.setState([]);
     if (reason === 'io server disconnect') restartConnection();
   });
   const unsubscribeFunctions = [
@@ -75,6 +87,7 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
       closeSocket();
     },
 
+    joinedRoomIdsStore,
     isConnected: () => socket.connected,
     joinManifest: (manifestId) => joinRoom('manifest', manifestId, { manifestId }),
     joinOrganization: (orgId) => joinRoom('organization', orgId, { orgId }),

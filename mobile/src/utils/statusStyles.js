@@ -24,6 +24,16 @@ export const STOP_TYPE_STYLES = {
   dropoff: { label: 'Drop-off', tone: 'info' },
 };
 
+export const PROBLEM_STYLES = {
+  cancelled_with_riders: { label: 'Still on board', tone: 'danger' },
+  check_out_overdue: { label: 'Still on board', tone: 'danger' },
+  not_started: { label: 'Not started', tone: 'danger' },
+  sharing_overdue: { label: 'Overdue', tone: 'danger' },
+  no_gps: { label: 'No GPS', tone: 'danger' },
+  delayed: { label: GROUP_STATUS_LABELS.delayed, tone: 'accent' },
+  late: { label: 'Late', tone: 'accent' },
+};
+
 const GROUP_STATUS_TONES = {
   in_transit: 'success',
   arrived_pickup: 'info',

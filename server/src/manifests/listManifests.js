@@ -12,7 +12,6 @@ const INTERNAL_FIELDS = [
   'formerDrivers',
   'deletedAt',
   'undoableStartEventId',
-  'checkOutDueAt',
   'scheduleDate',
   'hasEditedStops',
   'hasSubstituteDriver',

@@ -5,7 +5,10 @@ import AppText from './AppText';
 
 const TIME_COLUMN_WIDTH = 48;
 
-/** One stop on a vertical timeline. `time` is formatted, and the AM or PM of a 12-hour time goes below it. */
+/**
+ * One stop on a vertical timeline. `time` is formatted, and the AM or PM of a 12-hour time goes below
+ * it. An `isNested` row belongs to the full-size row above it.
+ */
 export default function TimelineRow({
   time,
   tone,
@@ -14,6 +17,7 @@ export default function TimelineRow({
   trailing,
   isLast = false,
   isDimmed = false,
+  isNested = false,
   onPress,
   accessibilityLabel,
   children,
@@ -34,18 +38,22 @@ export default function TimelineRow({
         )}
       </View>
       <View style={styles.rail}>
-        <View style={[styles.dot, { backgroundColor: tones[tone].color }]} />
+        <View
+          style={[styles.dot, isNested && styles.nestedDot, { backgroundColor: tones[tone].color }]}
+        />
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.body}>
         <View style={styles.heading}>
           <View style={styles.text}>
-            <AppText variant="subtitle" tone={textTone} numberOfLines={2}>
+            <AppText variant={isNested ? 'label' : 'subtitle'} tone={textTone} numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="caption" tone="neutral" numberOfLines={2}>
-              {subtitle}
-            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" tone="neutral" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            )}
           </View>
           {trailing}
         </View>
@@ -70,6 +78,7 @@ const styles = StyleSheet.create({
   time: { fontSize: 15 },
   rail: { alignItems: 'center', paddingTop: 5, gap: 5 },
   dot: { width: 12, height: 12, borderRadius: 6 },
+  nestedDot: { transform: [{ scale: 0.5 }] },
   line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.outline },
   body: { flex: 1, gap: spacing.tinyGap, paddingBottom: spacing.card },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.smallGap },

@@ -7,7 +7,7 @@ import {
   listConfirmationReasons,
   STOP_TYPE_NOUNS,
 } from '@ridebell/domain';
-import { formatEventRiders } from './stopText';
+import { formatEventRiders } from '../../utils/stopText';
 
 function buildEarlyStartDialog({ manifest, events, organization }) {
   const { firstStopAt } = manifest;

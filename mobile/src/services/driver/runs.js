@@ -1,4 +1,4 @@
-import { applyTripEvent, indexById, summarizeManifest } from '@ridebell/domain';
+import { applyTripEvents, indexById } from '@ridebell/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 // A run is what a driver's phone holds for one manifest:
@@ -11,18 +11,8 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 // - `isRemoved`: whether the manifest is no longer one of the driver's.
 
 /** Applies a driver's events. Returns the `manifest`, the `appliedEvents` and the first `rejection`. */
-export function applyDriverEvents(initialManifest, events) {
-  const appliedEvents = [];
-  let manifest = initialManifest;
-  let rejection = null;
-  for (const event of events) {
-    const outcome = applyTripEvent(manifest, { ...event, byRole: 'driver' });
-    manifest = outcome.manifest;
-    if (outcome.status === 'applied') appliedEvents.push(event);
-    if (outcome.status === 'rejected') rejection ??= outcome;
-  }
-  if (appliedEvents.length > 0) manifest = { ...manifest, ...summarizeManifest(manifest) };
-  return { manifest, appliedEvents, rejection };
+export function applyDriverEvents(manifest, events) {
+  return applyTripEvents(manifest, events, 'driver');
 }
 
 /** Sets a run's `manifest` from its `serverManifest` and `pendingEvents`. */

@@ -1,4 +1,4 @@
-import { formatTime, listManifestUndoTargets } from '@ridebell/domain';
+import { createUndoEvents, formatTime, listManifestUndoTargets } from '@ridebell/domain';
 import { StyleSheet } from 'react-native';
 import TextButton from '../../../components/controls/TextButton';
 import AppText from '../../../components/display/AppText';
@@ -7,8 +7,7 @@ import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
 import { useOrganization } from '../../../context/SessionProvider';
 import { colors, radii, spacing, touchTargets } from '../../../styles/tokens';
-import { formatEventLabel, formatEventRiders } from '../stopText';
-import { createUndoEvents } from './undoEvents';
+import { formatEventLabel, formatEventRiders } from '../../../utils/stopText';
 
 const ACTION_TEXTS = {
   start_manifest: 'Started',

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import SpringPressable from '../../../components/controls/SpringPressable';
 import Icon from '../../../components/display/Icon';
 import StatusChip from '../../../components/display/StatusChip';
+import GroupRidersSheet from '../../../components/manifests/GroupRidersSheet';
 import { spacing, touchTargets } from '../../../styles/tokens';
 import { getManifestStatusStyle } from '../../../utils/statusStyles';
-import GroupRidersSheet from './GroupRidersSheet';
 import OnboardSheet from './OnboardSheet';
 
 /** The header's chip: the count on board, or a group's size. It opens the list of those riders. */

@@ -4,13 +4,13 @@ import PillButton from '../../../components/controls/PillButton';
 import ListRow from '../../../components/display/ListRow';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ScrollContent from '../../../components/layout/ScrollContent';
+import RiderAvatar from '../../../components/manifests/RiderAvatar';
 import ModalSheet from '../../../components/sheets/ModalSheet';
 import { useOrganization } from '../../../context/SessionProvider';
 import { touchTargets } from '../../../styles/tokens';
+import { formatRiderNeeds } from '../../../utils/stopText';
 import { joinDetails } from '../../../utils/text';
-import { formatRiderNeeds } from '../stopText';
 import { useTapGuard } from '../useTapGuard';
-import RiderAvatar from './RiderAvatar';
 
 /** The riders on board, each with a Check-out for one who leaves before their stop. */
 export default function OnboardSheet({ manifest, onRecord, onClose }) {

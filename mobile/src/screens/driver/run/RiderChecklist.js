@@ -4,13 +4,13 @@ import CheckRow from '../../../components/controls/CheckRow';
 import ListRow from '../../../components/display/ListRow';
 import StatusChip from '../../../components/display/StatusChip';
 import Card from '../../../components/layout/Card';
+import RiderAvatar from '../../../components/manifests/RiderAvatar';
 import { useServices } from '../../../context/ServicesProvider';
 import { useOrganization } from '../../../context/SessionProvider';
 import { colors, spacing, touchTargets } from '../../../styles/tokens';
 import { STOP_STATE_STYLES } from '../../../utils/statusStyles';
+import { formatRiderNeeds } from '../../../utils/stopText';
 import { joinDetails } from '../../../utils/text';
-import { formatRiderNeeds } from '../stopText';
-import RiderAvatar from './RiderAvatar';
 
 /** The riders of a shared stop. One who has no action left shows their state instead of a checkbox. */
 export default function RiderChecklist({ stops, selectableStopIds, selectedStopIds, onChange }) {

@@ -4,7 +4,7 @@ import MapSheetLayout from '../../../components/sheets/MapSheetLayout';
 import { useServices } from '../../../context/ServicesProvider';
 import { useOwnTrack } from '../../../hooks/useLocationSharing';
 import { STOP_TYPE_STYLES } from '../../../utils/statusStyles';
-import { formatStopGroupTitle } from '../stopText';
+import { formatStopGroupTitle } from '../../../utils/stopText';
 
 const MAX_MARKER_COUNT = 20;
 const SMALL_WINDOW_HEIGHT = 720;

@@ -1,10 +1,14 @@
-import { listDriverStopEvents, listStopUndoTargets, STOP_EVENT_KINDS } from '@ridebell/domain';
+import {
+  createUndoEvents,
+  listDriverStopEvents,
+  listStopUndoTargets,
+  STOP_EVENT_KINDS,
+} from '@ridebell/domain';
 import { useState } from 'react';
 import PillButton from '../../../components/controls/PillButton';
 import Row from '../../../components/layout/Row';
 import SecondaryAction from '../SecondaryAction';
 import RiderChecklist from './RiderChecklist';
-import { createUndoEvents } from './undoEvents';
 
 const ACTION_LABELS = {
   arrive: 'Arrived',

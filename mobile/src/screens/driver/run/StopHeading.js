@@ -9,16 +9,16 @@ import Row from '../../../components/layout/Row';
 import { useOrganization } from '../../../context/SessionProvider';
 import { fontFamilies } from '../../../styles/tokens';
 import { STOP_TYPE_STYLES } from '../../../utils/statusStyles';
-import { joinDetails } from '../../../utils/text';
+import { getStopGroupStateStyle } from '../../../utils/stopGroupStyle';
 import {
   formatRiderNeeds,
   formatStopGroupDetails,
   formatStopGroupTitle,
   getOnlyRider,
-} from '../stopText';
+} from '../../../utils/stopText';
+import { joinDetails } from '../../../utils/text';
 import ApproachLine from './ApproachLine';
 import PanelTitle from './PanelTitle';
-import { getStopGroupStateStyle } from './stopGroupStyle';
 import WaitTimer from './WaitTimer';
 
 /** Who and where a stop is, what its rider needs, and how far it is or how long the vehicle has waited. */

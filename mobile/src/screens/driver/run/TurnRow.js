@@ -4,9 +4,9 @@ import TimelineRow from '../../../components/display/TimelineRow';
 import Section from '../../../components/layout/Section';
 import { useOrganization } from '../../../context/SessionProvider';
 import { STOP_TYPE_STYLES } from '../../../utils/statusStyles';
+import { getStopGroupStateStyle } from '../../../utils/stopGroupStyle';
+import { formatStopGroupDetails, formatStopGroupTitle } from '../../../utils/stopText';
 import { joinDetails } from '../../../utils/text';
-import { formatStopGroupDetails, formatStopGroupTitle } from '../stopText';
-import { getStopGroupStateStyle } from './stopGroupStyle';
 
 /** A stop group in the turn list, with the leg from `origin` if it has one. */
 export default function TurnRow({ stopGroup, origin, sectionTitle, isLast, onPress }) {

@@ -6,8 +6,8 @@ import ListRow from '../../../components/display/ListRow';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
 import { useOrganization } from '../../../context/SessionProvider';
+import { formatEventLabel, formatEventRiders } from '../../../utils/stopText';
 import { joinDetails } from '../../../utils/text';
-import { formatEventLabel, formatEventRiders } from '../stopText';
 
 export default function RejectedEventsCard({ manifest, manifestName, events, onDismiss }) {
   const organization = useOrganization();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@ridebell/domain';
 import { useToast } from '../../../../context/ToastProvider';
 import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
-import { useDeleteReplacedDraft } from '../../../../hooks/useSavePlan';
+import { useDeleteDraft } from '../../../../hooks/useSavePlan';
 
 function formatScheduleMessage({ draftDates }) {
   if (draftDates.length === 0) return 'Schedule saved';
@@ -14,7 +14,7 @@ export function useEditorExit({ source, plan, closeSheet }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const allowLeaving = useDiscardGuard(plan !== source.plan);
-  const draftDeletion = useDeleteReplacedDraft();
+  const draftDeletion = useDeleteDraft();
 
   function leaveEditor(routeName, params, isEdit) {
     closeSheet();

@@ -18,7 +18,8 @@ function renderManifest(manifest) {
   return <ManifestSummaryRow manifest={manifest} statusStyle={statusStyle} />;
 }
 
-export default function BulkCancellationSheet({ manifests, onSuccess, onClose }) {
+/** `onboardNames` is optional, because a summary only counts its riders. */
+export default function BulkCancellationSheet({ manifests, onboardNames, onSuccess, onClose }) {
   const cancellation = useBulkCancellation();
   const tripsText = formatCount(manifests.length, 'trip');
   const onboardCount = manifests.reduce((sum, manifest) => sum + countRidersOnBoard(manifest), 0);
@@ -36,7 +37,7 @@ export default function BulkCancellationSheet({ manifests, onSuccess, onClose })
       {onboardCount > 0 && (
         <Banner
           title={`${formatCount(onboardCount, 'rider is', 'riders are')} on board`}
-          message="They still have to be dropped off. Agree with the driver where."
+          message={`${onboardNames ?? 'They'} must still be dropped off. Agree with the driver where.`}
         />
       )}
       <FormTextField

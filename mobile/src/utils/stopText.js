@@ -7,7 +7,7 @@ import {
   listDistinct,
   TRIP_EVENT_LABELS,
 } from '@ridebell/domain';
-import { joinDetails } from '../../utils/text';
+import { joinDetails } from './text';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

@@ -1,9 +1,9 @@
 import { formatCount } from '@ridebell/domain';
-import ListRow from '../../../components/display/ListRow';
-import EmptyState from '../../../components/feedback/EmptyState';
-import ScrollContent from '../../../components/layout/ScrollContent';
-import ModalSheet from '../../../components/sheets/ModalSheet';
-import { formatRiderNeeds } from '../stopText';
+import { formatRiderNeeds } from '../../utils/stopText';
+import ListRow from '../display/ListRow';
+import EmptyState from '../feedback/EmptyState';
+import ScrollContent from '../layout/ScrollContent';
+import ModalSheet from '../sheets/ModalSheet';
 import RiderAvatar from './RiderAvatar';
 
 export default function GroupRidersSheet({ manifest, onClose }) {

@@ -1,5 +1,5 @@
-import Avatar from '../../../components/display/Avatar';
-import IconTile from '../../../components/display/IconTile';
+import Avatar from '../display/Avatar';
+import IconTile from '../display/IconTile';
 
 const SIZE = 36;
 

@@ -1,4 +1,4 @@
-import { STOP_STATE_STYLES } from '../../../utils/statusStyles';
+import { STOP_STATE_STYLES } from './statusStyles';
 
 const STATE_PRECEDENCE = ['arrived', 'pending', 'onboard', 'done', 'no_show', 'cancelled'];
 const UNSERVED_STYLE = { label: 'Not served', tone: 'neutral' };

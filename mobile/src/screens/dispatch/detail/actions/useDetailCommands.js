@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { findRideByStopId, formatManifestName } from '@ridebell/domain';
+import { useConfirmation } from '../../../../context/ConfirmationProvider';
+import { useOrganization } from '../../../../context/SessionProvider';
+import { useToast } from '../../../../context/ToastProvider';
+import { getCurrentInstant } from '../../../../hooks/useClock';
+import { useSendDispatchEvents } from '../../../../hooks/useManifestDetail';
+import { useDeleteDraft } from '../../../../hooks/useSavePlan';
+import { useManifestDocument } from '../print/useManifestDocument';
+import { buildActionDialog } from './actionText';
+
+// These are dispatch's own decisions, which take effect now. Other events are a driver's report.
+const DECISION_KINDS = ['cancel_stop', 'undo_event'];
+
+/** Returns what the controls of Manifest Detail do. `setSheet` takes the props of `DetailSheet`. */
+export function useDetailCommands(manifest, setSheet) {
+  const navigation = useNavigation();
+  const organization = useOrganization();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const eventSending = useSendDispatchEvents(manifest.id);
+  const draftDeletion = useDeleteDraft();
+  const documentCommands = useManifestDocument(manifest);
+
+  const openSheet = (name, sheetProps) => setSheet({ name, ...sheetProps });
+  const openEditor = (params) => navigation.push('ManifestEditor', params);
+  const showError = (error) => showToast(error.message, { tone: 'danger' });
+
+  async function confirmDecision(action) {
+    if (!(await requestConfirmation(buildActionDialog(manifest, action)))) return;
+    const at = getCurrentInstant();
+    eventSending.mutate(
+      action.events.map((event) => ({ ...event, at })),
+      {
+        onSuccess: () =>
+          showToast(action.kind === 'cancel_stop' ? 'Ride cancelled' : 'Step undone'),
+        onError: showError,
+      },
+    );
+  }
+
+  function startAction(action) {
+    if (DECISION_KINDS.includes(action.kind)) confirmDecision(action);
+    else openSheet('reportedEvent', { action });
+  }
+
+  return {
+    ...documentCommands,
+    openSheet,
+    openEditor,
+    startAction,
+    selectStops: (stops) => openSheet('stop', { stopIds: stops.map((stop) => stop.id) }),
+    openRider: (riderId) => navigation.push('RiderDetail', { riderId }),
+    openSchedule: () => navigation.push('ScheduleDetail', { scheduleId: manifest.scheduleId }),
+
+    editManifest() {
+      if (manifest.scheduleId) openSheet('editScope');
+      else openEditor({ manifestId: manifest.id });
+    },
+
+    checkOutRiders(pickups) {
+      const events = pickups.map((pickup) => {
+        const { dropoff } = findRideByStopId(manifest, pickup.id);
+        // The riders of a cancelled manifest may have left anywhere, so no dropoff is claimed.
+        const stop = manifest.status === 'cancelled' ? pickup : (dropoff ?? pickup);
+        return { kind: 'check_out', stopId: stop.id };
+      });
+      startAction({ kind: 'check_out', events });
+    },
+
+    async deleteDraft() {
+      const isConfirmed = await requestConfirmation({
+        icon: 'trash',
+        title: `Delete ${formatManifestName(manifest, organization)}?`,
+        message: "This draft and its stops are removed. This can't be undone.",
+        confirmLabel: 'Delete draft',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      draftDeletion.mutate(manifest.id, {
+        onSuccess() {
+          showToast('Draft deleted');
+          navigation.goBack();
+        },
+        onError: showError,
+      });
+    },
+  };
+}

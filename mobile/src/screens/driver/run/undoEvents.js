@@ -1,3 +1,0 @@
-export function createUndoEvents(targetEvents) {
-  return targetEvents.map((event) => ({ kind: 'undo_event', targetEventId: event.id }));
-}
