@@ -54,3 +54,17 @@ test.each([
 
   expect(await secureStorage.readToken()).toBe('stored-token');
 });
+
+test('reads no tokens to revoke before any are written', async () => {
+  SecureStore.getItemAsync.mockResolvedValueOnce(null);
+
+  expect(await secureStorage.readTokensToRevoke()).toEqual([]);
+});
+
+test("keeps the tokens to revoke when the session's token is deleted", async () => {
+  await secureStorage.writeTokensToRevoke(['stored-token']);
+
+  await secureStorage.deleteToken();
+
+  expect(await secureStorage.readTokensToRevoke()).toEqual(['stored-token']);
+});

@@ -1,16 +1,10 @@
 import { createProvider } from '@ridebell/dev/fixtures/index.js';
 import { screen } from '@testing-library/react-native';
-import { enterText, expectText, pressControl } from '../support/actions.js';
+import { submitSignIn, submitSignUp } from '../support/accounts.js';
+import { expectText } from '../support/actions.js';
 import { launchApp, setUpPhoneServer } from '../support/phoneApp.js';
 
 const server = setUpPhoneServer();
-
-async function submitSignIn({ email, password }) {
-  await pressControl('Sign in');
-  await enterText('Email', email);
-  await enterText('Password', password);
-  await pressControl('Sign in');
-}
 
 test("signing in opens the tabs of the user's role", async () => {
   const { admin } = await createProvider(server);
@@ -51,4 +45,13 @@ test('a revoked session clears the token and returns to sign-in', async () => {
   await expectText('You were signed out');
   expect(screen.getByLabelText('Password')).toBeOnTheScreen();
   expect(await adapters.secureStorage.readToken()).toBeNull();
+});
+
+test('signing up with a taken email shows the refusal at the field', async () => {
+  const { admin } = await createProvider(server);
+  await launchApp(server);
+
+  await submitSignUp(admin.email);
+
+  await expectText('This email already has an account. Sign in instead.');
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { indexById, LINKED_ROLES } from '@ridebell/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import { useSession } from '../../../context/SessionProvider';
 import { useSwitchMembership } from '../../../hooks/useAccount';
@@ -26,11 +27,10 @@ export default function WaitingScreen({ navigation, route }) {
   // The account lists pending and declined requests, so an approved one leaves the list.
   const handleRequestsChange = useEffectEvent((requests) => {
     const requestById = indexById(requests);
-    const hasApproval = previousRequestsRef.current.some(
-      ({ id }) => !requestById.has(id) && !withdrawnIdsRef.current.includes(id),
-    );
+    const removedRequests = previousRequestsRef.current.filter(({ id }) => !requestById.has(id));
     previousRequestsRef.current = requests;
-    if (hasApproval) openHome();
+    if (removedRequests.length === 0) return;
+    if (removedRequests.some(({ id }) => !withdrawnIdsRef.current.includes(id))) openHome();
     else if (requests.length === 0) navigation.goBack();
   });
 
@@ -40,7 +40,13 @@ export default function WaitingScreen({ navigation, route }) {
 
   return (
     <Screen title="Your requests">
-      {linkRequests.length > 0 && (
+      {linkRequests.length === 0 ? (
+        <EmptyState
+          icon="checkmark-done"
+          title="No requests are waiting"
+          action={{ label: 'Done', onPress: navigation.goBack }}
+        />
+      ) : (
         <LinkRequestStatus
           inviteCode={route.params?.inviteCode}
           onWithdraw={(requestId) => withdrawnIdsRef.current.push(requestId)}
