@@ -55,11 +55,9 @@ test('Today and a trip before its start', async ({ demo, openApp }) => {
 });
 
 test('Today with upcoming trips', async ({ demo, openApp }) => {
-  const page = await openApp(demo.accounts.route4Driver);
-  await resumeWithLocation(page);
-  await pressControl(page, 'Back');
+  const page = await openApp(demo.providers.school.drivers['Kim Diaz']);
 
-  await captureScreen(page, 'driver-today-upcoming', 'Resume');
+  await captureScreen(page, 'driver-today-upcoming', 'Route 4 PM');
 });
 
 test('Today without trips', async ({ server, openApp }) => {
