@@ -29,14 +29,12 @@ export function useDetailCommands(manifest, setSheet) {
   async function confirmDecision(action) {
     if (!(await requestConfirmation(buildActionDialog(manifest, action)))) return;
     const at = getCurrentInstant();
-    eventSending.mutate(
-      action.events.map((event) => ({ ...event, at })),
-      {
-        onSuccess: () =>
-          showToast(action.kind === 'cancel_stop' ? 'Ride cancelled' : 'Step undone'),
-        onError: showError,
-      },
-    );
+    try {
+      await eventSending.mutateAsync(action.events.map((event) => ({ ...event, at })));
+      showToast(action.kind === 'cancel_stop' ? 'Ride cancelled' : 'Step undone');
+    } catch (error) {
+      showError(error);
+    }
   }
 
   function startAction(action) {
