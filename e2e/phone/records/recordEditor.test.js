@@ -83,6 +83,21 @@ test('a deactivated driver is marked in the list', async () => {
   await expectText('Inactive');
 });
 
+test("an admin's invitation from a driver's record names that record", async () => {
+  const provider = await createProvider(server);
+  const driver = await addDriverRecord(provider);
+  await openRecords(provider.admin, 'Drivers');
+  await pressControl('Sam Ortiz');
+  await pressControl('Invite');
+  await enterText('Email', 'sam@example.com');
+
+  await pressControl('Send invitation');
+
+  await expectText('Invitation sent to sam@example.com');
+  const { items } = await provider.admin.api.get(`${provider.path}/invitations`);
+  expect(items).toMatchObject([{ role: 'driver', driverId: driver.id }]);
+});
+
 test('a dispatcher cannot invite a driver', async () => {
   const provider = await createProvider(server);
   await addDriverRecord(provider);
