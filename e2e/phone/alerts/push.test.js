@@ -52,6 +52,19 @@ describe('the permission', () => {
     expect(await server.listPushRegistrations(guardian)).toEqual([]);
   });
 
+  test.each([
+    ['Today', 'driver'],
+    ['Board', 'admin'],
+  ])('is offered on %s', async (_tabName, role) => {
+    const scenario = await createTripScenario(server);
+    const adapters = createPhoneAdapters(server);
+    adapters.push.setPermission(UNDECIDED);
+
+    await launchApp(server, { account: scenario[role], adapters });
+
+    await expectText('Turn on notifications');
+  });
+
   test('registers the token when it is granted from the card', async () => {
     const { adapters, guardian } = await launchWithPermission(UNDECIDED);
 

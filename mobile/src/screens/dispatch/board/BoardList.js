@@ -3,6 +3,7 @@ import EmptyState from '../../../components/feedback/EmptyState';
 import MapSheetList from '../../../components/sheets/MapSheetList';
 import { useOrganization } from '../../../context/SessionProvider';
 import { useIsAdmin } from '../../../hooks/useIsAdmin';
+import PushPermissionCard from '../../alerts/PushPermissionCard';
 import BoardCard from './BoardCard';
 import NoTripsState from './NoTripsState';
 import SubscriptionBanner from './SubscriptionBanner';
@@ -24,6 +25,7 @@ export default function BoardList({ ref, query, today, entries, selectedId, onCl
       query={query}
       items={entries}
       header={hasSubscriptionProblem && <SubscriptionBanner />}
+      footer={<PushPermissionCard />}
       emptyState={query.data?.length > 0 ? noMatchState : <NoTripsState today={today} />}
       renderRow={(entry) => <BoardCard entry={entry} isSelected={entry.id === selectedId} />}
     />
