@@ -16,29 +16,41 @@ export function useEditorExit({ source, plan, closeSheet }) {
   const allowLeaving = useDiscardGuard(plan !== source.plan);
   const draftDeletion = useDeleteDraft();
 
-  function leaveEditor(routeName, params, isEdit) {
+  function finishEditing(message) {
     closeSheet();
     allowLeaving();
+    showToast(message);
+  }
+
+  function openDetail(routeName, params, isEdit) {
     if (isEdit) navigation.popTo(routeName, params);
     else navigation.replace(routeName, params);
   }
 
-  function deleteReplacedDraft() {
+  /** Deletes a draft that has become a schedule, and removes its screens from the stack. */
+  function replaceDraft(draftId, scheduleId) {
     draftDeletion
-      .mutateAsync(source.manifest.id)
+      .mutateAsync(draftId)
       .catch(() => showToast('Schedule saved, but its draft is still there', { tone: 'danger' }));
+    const routes = navigation
+      .getState()
+      .routes.filter(({ params }) => params?.manifestId !== draftId);
+    navigation.reset({
+      index: routes.length,
+      routes: [...routes, { name: 'ScheduleDetail', params: { scheduleId } }],
+    });
   }
 
   return {
     showManifest(manifest) {
-      showToast(manifest.status === 'draft' ? 'Draft saved' : 'Manifest saved');
-      leaveEditor('ManifestDetail', { manifestId: manifest.id }, Boolean(source.manifest));
+      finishEditing(manifest.status === 'draft' ? 'Draft saved' : 'Manifest saved');
+      openDetail('ManifestDetail', { manifestId: manifest.id }, Boolean(source.manifest));
     },
 
     showSchedule(schedule) {
-      if (source.manifest) deleteReplacedDraft();
-      showToast(formatScheduleMessage(schedule));
-      leaveEditor('ScheduleDetail', { scheduleId: schedule.id }, Boolean(source.schedule));
+      finishEditing(formatScheduleMessage(schedule));
+      if (source.manifest) replaceDraft(source.manifest.id, schedule.id);
+      else openDetail('ScheduleDetail', { scheduleId: schedule.id }, Boolean(source.schedule));
     },
   };
 }
