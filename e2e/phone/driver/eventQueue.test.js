@@ -18,6 +18,9 @@ import { createPhoneScenario, restartServices } from '../support/driverServices.
 import { setUpPhoneServer } from '../support/phoneApp.js';
 
 const server = setUpPhoneServer();
+const httpServers = [];
+
+afterAll(() => httpServers.forEach((httpServer) => httpServer.close()));
 
 async function queueOfflineCheckIn() {
   const scenario = await createPhoneScenario(server);
@@ -33,7 +36,8 @@ async function startFixedResponseServer(status, contentType, body) {
   const httpServer = createServer((_request, response) =>
     response.writeHead(status, { 'content-type': contentType }).end(body),
   );
-  await once(httpServer.listen(0, '127.0.0.1').unref(), 'listening');
+  httpServers.push(httpServer);
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   return `http://127.0.0.1:${httpServer.address().port}`;
 }
 
