@@ -124,6 +124,9 @@ test('rider import and map pins', async ({ openApp, server }) => {
   await captureScreen(page, 'import-progress', 'Fall roster.csv');
   await (await heldUpload).continue();
   await captureScreen(page, 'import-columns', 'Student Name');
+  await pressControl(page, 'Grade');
+  await captureScreen(page, 'import-column-field', 'First name');
+  await pressControl(page, 'Close');
   await pressControl(page, 'Preview');
   await captureScreen(page, 'import-row-errors', 'Row 7');
   await chooseFile(page, 'Other file', ROSTER);
@@ -137,4 +140,10 @@ test('rider import and map pins', async ({ openApp, server }) => {
   await enterText(page, 'Coordinates', '42.31, -71.14');
   await pressControl(page, 'Save pin');
   await captureScreen(page, 'pins-list', '3 addresses left');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Done');
+  await pressControl(page, 'More actions');
+  await pressControl(page, 'Shared pickup');
+  await pressControl(page, 'Select all');
+  await captureScreen(page, 'shared-pickup', 'Set pickup for 5 riders');
 });
