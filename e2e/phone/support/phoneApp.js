@@ -2,6 +2,7 @@ import { createFakeAdapters } from '@ridebell/dev/fakes/phone/index.js';
 import App from '@ridebell/mobile/App';
 import { createServices } from '@ridebell/mobile/src/services/createServices';
 import { createSessionStore } from '@ridebell/mobile/src/services/sessionStore';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { startNetworkProxy } from './networkProxy.js';
@@ -9,6 +10,15 @@ import { startNetworkProxy } from './networkProxy.js';
 const runningApps = new Set();
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A query that a sign-out removed starts its 5-minute eviction timer when its screen unmounts.
+// `queryClient.clear()` no longer reaches that timer, which would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 /** Runs a server for the tests of one file, and closes the apps that each test launched. */
 export function setUpPhoneServer() {
