@@ -4,8 +4,11 @@ import {
   addGuardian,
   addRider,
   addStaffMember,
+  createApiClient,
   createProvider,
+  generateEmail,
 } from '@ridebell/dev/fixtures/index.js';
+import { readEmailedCode } from '../../support/emails.js';
 import { launchNewAccount, openAdminSettings } from '../support/accounts.js';
 import { enterText, expectText, findControl, openTab, pressControl } from '../support/actions.js';
 import { launchApp, setUpPhoneServer } from '../support/phoneApp.js';
@@ -15,6 +18,16 @@ const server = setUpPhoneServer();
 async function openAccount() {
   const account = await launchNewAccount(server);
   await pressControl('Account');
+  return account;
+}
+
+async function createPasswordlessAccount() {
+  const email = generateEmail();
+  const api = createApiClient(server.apiUrl);
+  await api.post('/auth/code/request', { email });
+  const code = await readEmailedCode(server, email);
+  const account = await api.post('/auth/code/verify', { email, code });
+  await createApiClient(server.apiUrl, account.token).patch('/me', { displayName: 'Grace Chen' });
   return account;
 }
 
@@ -58,6 +71,17 @@ test('a wrong current password shows the refusal at the field', async () => {
   await submitPasswordChange('wrong password', randomUUID());
 
   await expectText('Your current password is not right.');
+});
+
+test('an account without a password sets one without a current password', async () => {
+  await launchApp(server, { account: await createPasswordlessAccount() });
+  await pressControl('Account');
+
+  await pressControl('Set a password');
+  await enterText('New password', randomUUID());
+  await pressControl('Save password');
+
+  await expectText('Change password');
 });
 
 test('a driver switches to their guardian role from Profile', async () => {

@@ -55,8 +55,8 @@ export function createSignOut({ adapters, api, sessionStore }) {
       } catch {
         await revokeToken(token);
       }
-      await sessionStore.endSession();
       revokeStoredTokens();
+      await sessionStore.endSession();
     },
 
     stopRevocations() {

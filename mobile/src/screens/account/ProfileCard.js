@@ -23,7 +23,13 @@ export default function ProfileCard({ label, icon, onPress }) {
             {displayName}
           </AppText>
           {[email, phone].filter(Boolean).map((detail) => (
-            <AppText key={detail} variant="caption" tone="neutral">
+            <AppText
+              key={detail}
+              variant="caption"
+              tone="neutral"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {detail}
             </AppText>
           ))}

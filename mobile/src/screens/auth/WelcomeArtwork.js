@@ -5,9 +5,9 @@ import BellMark from '../../components/brand/BellMark';
 import Icon from '../../components/display/Icon';
 import { colors } from '../../styles/tokens';
 
-const SIZE = 300;
+const SIZE = 284;
 const CENTER = SIZE / 2;
-const ROUTE_RADIUS = 126;
+const ROUTE_RADIUS = 118;
 const MARKER_SIZE = 46;
 
 /** Returns the point on the route's circle, `degrees` clockwise from its top. */
@@ -39,8 +39,8 @@ export default function WelcomeArtwork() {
           </RadialGradient>
         </Defs>
         <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={`url(#${gradientId})`} />
-        <Circle {...ringProps} r={70} strokeOpacity={0.3} />
-        <Circle {...ringProps} r={96} strokeOpacity={0.16} />
+        <Circle {...ringProps} r={66} strokeOpacity={0.3} />
+        <Circle {...ringProps} r={91} strokeOpacity={0.16} />
         <Circle {...ringProps} r={ROUTE_RADIUS} strokeOpacity={0.08} />
         <Path
           d={ROUTE_PATH}
@@ -52,7 +52,7 @@ export default function WelcomeArtwork() {
         />
       </Svg>
       <View>
-        <BellMark size={88} />
+        <BellMark size={84} />
       </View>
       {[VEHICLE, PICKUP, DROPOFF].map(({ icon, color, x, y }) => (
         <View key={icon} style={[styles.marker, { left: x, top: y, backgroundColor: color }]}>

@@ -22,10 +22,10 @@ export default function WelcomeScreen({ navigation }) {
           <AppText tone={inviteCode ? 'accent' : 'neutral'} isCentered style={styles.tagline}>
             {inviteCode
               ? "Create an account or sign in to use your provider's invite code."
-              : 'Every ride planned, followed and announced, from pickup to drop-off.'}
+              : 'Plan every trip and follow every ride, from pickup to drop-off.'}
           </AppText>
         </Column>
-        <Column style={styles.buttons}>
+        <Column>
           <PillButton label="Create account" onPress={() => navigation.navigate('SignUp')} />
           <PillButton
             label="Sign in"
@@ -39,8 +39,12 @@ export default function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: spacing.smallGap,
+  },
   name: { fontSize: 46, lineHeight: 54, letterSpacing: -1.8 },
   tagline: { maxWidth: 300, fontSize: 16, lineHeight: 24 },
-  buttons: { paddingVertical: spacing.smallGap },
 });

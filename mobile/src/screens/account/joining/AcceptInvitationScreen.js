@@ -31,7 +31,7 @@ export default function AcceptInvitationScreen({ navigation }) {
           form={form}
           name="invitationCode"
           label="Invitation code"
-          hint={`${INVITATION_CODE_LENGTH} characters. If it went to another email, sign in with that one.`}
+          hint={`${INVITATION_CODE_LENGTH} characters. Sent to another email? Sign in with it.`}
         />
       </ScrollContent>
     </Screen>

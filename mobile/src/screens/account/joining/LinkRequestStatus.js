@@ -15,7 +15,8 @@ import { summarizeLinkRequests } from './summarizeLinkRequests';
 export default function LinkRequestStatus({ inviteCode, onWithdraw }) {
   const navigation = useNavigation();
   const { linkRequests, refetchAccount } = useSession();
-  const { icon, tone, title, message, actionLabel } = summarizeLinkRequests(linkRequests);
+  const { icon, tone, title, message, actionLabel, actionVariant } =
+    summarizeLinkRequests(linkRequests);
 
   return (
     <ScrollContent onRefresh={refetchAccount}>
@@ -40,7 +41,7 @@ export default function LinkRequestStatus({ inviteCode, onWithdraw }) {
       <PillButton
         label={actionLabel}
         icon="person-add-outline"
-        variant="secondary"
+        variant={actionVariant}
         onPress={() => navigation.navigate('LinkOrganization', { inviteCode })}
       />
     </ScrollContent>

@@ -2,9 +2,9 @@ const PENDING_SUMMARY = {
   icon: 'hourglass',
   tone: 'accent',
   title: 'Waiting for approval',
-  message:
-    'Your provider checks who may follow each rider. This screen moves on when they approve.',
+  message: 'Your provider checks every request. Your trips appear here as soon as they approve.',
   actionLabel: 'Ask for another rider',
+  actionVariant: 'secondary',
 };
 
 const DECLINED_SUMMARY = {
@@ -13,6 +13,7 @@ const DECLINED_SUMMARY = {
   title: 'Request declined',
   message: "Check the rider's name with your provider, then ask again.",
   actionLabel: 'Ask again',
+  actionVariant: 'primary',
 };
 
 /** Describes the user's link requests, of which there is at least one. */

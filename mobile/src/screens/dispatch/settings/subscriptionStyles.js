@@ -2,7 +2,8 @@ export const SUBSCRIPTION_STYLES = {
   trial: {
     label: 'Trial',
     tone: 'info',
-    meaning: 'Every feature is on. Families can link, track and get alerts.',
+    meaning:
+      'Your trial includes every feature. Families can link, track their rides and get alerts.',
   },
   active: {
     label: 'Active',

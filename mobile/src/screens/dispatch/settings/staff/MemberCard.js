@@ -15,6 +15,7 @@ export default function MemberCard({ member, onPress }) {
         leading={<Avatar name={displayName} tone={tone} />}
         title={member.userId === user.id ? `${displayName} (you)` : displayName}
         subtitle={email}
+        subtitleLineCount={1}
         trailing={<StatusChip label={label} tone={tone} />}
       />
     </Card>
