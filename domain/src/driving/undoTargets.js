@@ -7,8 +7,8 @@ function selectLatestAction(events) {
   return events.filter(({ kind, at }) => kind === latestEvent.kind && at === latestEvent.at);
 }
 
-function listLatestRideEvents({ stops }) {
-  return listRides(stops).flatMap(({ pickup }) => pickup.eventHistory.slice(-1));
+function listLatestRideEvents(rides) {
+  return rides.flatMap(({ pickup }) => pickup.eventHistory.slice(-1));
 }
 
 /** Lists the events of the latest action that staff took since Start, or else an undoable Start. */
@@ -18,7 +18,7 @@ export function listManifestUndoTargets(manifest) {
     return [{ id: undoableStartEventId, kind: 'start_manifest', at: startedAt }];
   }
   if (!startedAt) return [];
-  const staffEvents = listLatestRideEvents(manifest).filter(
+  const staffEvents = listLatestRideEvents(listRides(manifest.stops)).filter(
     ({ at, byRole }) => at >= startedAt && !LINKED_ROLES.includes(byRole),
   );
   // On a cancelled manifest, a restored ride would stay cancelled.
@@ -32,7 +32,7 @@ export function listStopUndoTargets(manifest, stops) {
   if (isUnstartedManifest(manifest)) return [];
   const stopIds = new Set(stops.map((stop) => stop.id));
   return selectLatestAction(
-    listLatestRideEvents(manifest).filter((event) => stopIds.has(event.stopId)),
+    listLatestRideEvents(listRides(manifest.stops)).filter((event) => stopIds.has(event.stopId)),
   );
 }
 
