@@ -83,7 +83,10 @@ describe('printHtml', () => {
   test('opens the print dialog for the HTML', async () => {
     await files.printHtml('<h1>Route 4</h1>');
 
-    expect(Print.printAsync).toHaveBeenLastCalledWith({ html: '<h1>Route 4</h1>' });
+    expect(Print.printAsync).toHaveBeenLastCalledWith({
+      html: '<h1>Route 4</h1>',
+      margins: { top: 36, right: 36, bottom: 36, left: 36 },
+    });
   });
 
   test('resolves when the user closes the dialog', async () => {

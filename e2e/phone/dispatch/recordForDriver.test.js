@@ -6,9 +6,10 @@ import {
   sendEvents,
 } from '@ridebell/dev/fixtures/index.js';
 import { getLocalTime } from '@ridebell/domain';
-import { chooseTime, enterText, expectText, pressControl } from '../support/actions.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { chooseTime, enterText, expectText, openTab, pressControl } from '../support/actions.js';
 import { openManifestDetail, pressStop } from '../support/dispatchApp.js';
-import { fetchManifest, listLoggedEvents } from '../support/driverApp.js';
+import { createDriverAdapters, fetchManifest, listLoggedEvents } from '../support/driverApp.js';
 import { setUpPhoneServer } from '../support/phoneApp.js';
 
 const server = setUpPhoneServer();
@@ -182,19 +183,56 @@ test('the group status Other needs a note', async () => {
   await expectText('Add a note that says what happened.');
 });
 
-test("a dispatcher's own queued driver events appear once they are sent", async () => {
-  const scenario = await createTripScenario(server, { isStarted: true });
-  const { provider, admin, manifest, pickup } = scenario;
-  const { record } = await addDriver(provider, { name: 'Dana Wells', account: admin });
-  await admin.api.put(`/manifests/${manifest.id}/assignment`, { driverId: record.id });
-  const { services, setOnline } = await openManifestDetail(scenario);
-  await services.manifestSync.syncManifest(manifest.id);
-  setOnline(false);
-  const checkIn = { kind: 'check_in', stopId: pickup.id, at: server.clock.now() };
-  await services.eventQueue.recordEvents(manifest.id, [checkIn]);
-  await expectText('0/4 stops done');
+describe('an admin who also drives the manifest', () => {
+  async function chooseRole(label) {
+    fireEvent.press(await screen.findByHintText(label));
+  }
 
-  setOnline(true);
+  async function switchFromDetailToRun() {
+    await pressControl('Back');
+    await openTab('Settings');
+    await pressControl('Account');
+    await chooseRole('Driver');
+    await pressControl('Resume');
+    await expectText('Navigate');
+  }
 
-  await expectText('1/4 stops done');
+  async function openOwnManifest() {
+    const scenario = await createTripScenario(server, { isStarted: true });
+    const { provider, admin, manifest } = scenario;
+    const { record } = await addDriver(provider, { name: 'Dana Wells', account: admin });
+    await admin.api.put(`/manifests/${manifest.id}/assignment`, { driverId: record.id });
+    return openManifestDetail(scenario, { adapters: createDriverAdapters(server) });
+  }
+
+  test('sees a check-in from Manifest Detail in Run Manifest', async () => {
+    await openOwnManifest();
+    await pressStop('Maya Chen');
+    await pressControl('Check-in');
+    await pressControl('Record');
+    await expectText('Check-in recorded');
+
+    await switchFromDetailToRun();
+
+    await expectText('1 on board');
+  });
+
+  test('sees a queued check-in in Manifest Detail only once it is sent', async () => {
+    const app = await openOwnManifest();
+    await switchFromDetailToRun();
+    app.setOnline(false);
+    await pressControl('Check-in');
+    await expectText('Offline — 1 pending');
+    await pressControl('Back');
+    await openTab('Profile');
+    await chooseRole('Admin');
+    await expectText('1 on the road');
+    await pressControl('Route 4 AM');
+    await expectText('Event log');
+    await expectText('0/4 stops done');
+
+    app.setOnline(true);
+
+    await expectText('1/4 stops done');
+  });
 });

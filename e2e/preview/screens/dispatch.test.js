@@ -118,11 +118,6 @@ test('Manifest Detail for a driver whose phone is down', async ({ server, openAp
   await captureScreen(page, 'detail-record-event', 'Time it happened');
 
   await pressControl(page, 'Close');
-  await pressControl(page, 'Announce');
-  await enterText(page, 'Message', 'Beacon St is closed, so we are about 10 minutes late.');
-  await captureScreen(page, 'detail-announcement', 'Send');
-
-  await pressControl(page, 'Send');
   await pressControl(page, 'Event log');
   await expectText(page, 'Rejected');
   await scrollDown(page, 330);
@@ -130,9 +125,15 @@ test('Manifest Detail for a driver whose phone is down', async ({ server, openAp
 
   await pressControl(page, 'Alerts sent');
   await expectText(page, 'Maya is on board');
+  await scrollDown(page, 200);
   await captureScreen(page, 'detail-alerts-sent', '2 riders have nobody linked');
 
   await pressControl(page, 'More actions');
   await pressControl(page, 'Cancel manifest');
   await captureScreen(page, 'detail-cancellation', '1 rider is on board');
+
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Announce');
+  await enterText(page, 'Message', 'Beacon St is closed, so we are about 10 minutes late.');
+  await captureScreen(page, 'detail-announcement', 'Send');
 });

@@ -6,6 +6,9 @@ import * as Sharing from 'expo-sharing';
 // Names come from users' text, such as "Route 4 / AM.pdf", and become part of a file URI.
 const RESERVED_NAME_CHARACTERS = /[/\\:*?"<>|#%[\]{}^`]/g;
 
+// In points. iOS takes its margins from this option, with a default of 0. Android uses `@page`.
+const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
 function getCacheFile(name) {
   return new File(Paths.cache, name.replace(RESERVED_NAME_CHARACTERS, '-'));
 }
@@ -34,7 +37,7 @@ export const files = {
 
   async printHtml(html) {
     try {
-      await Print.printAsync({ html });
+      await Print.printAsync({ html, margins: IOS_PAGE_MARGINS });
     } catch (error) {
       // iOS rejects when the user closes the print dialog.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
@@ -42,7 +45,7 @@ export const files = {
   },
 
   async shareHtmlAsPdf({ name, html }) {
-    const { uri } = await Print.printToFileAsync({ html });
+    const { uri } = await Print.printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
     const file = getCacheFile(name.endsWith('.pdf') ? name : `${name}.pdf`);
     await new File(uri).move(file, { overwrite: true });
     await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: name });

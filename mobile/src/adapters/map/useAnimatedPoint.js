@@ -39,10 +39,12 @@ function animatePoint({ from, to, stepCount, onStep }) {
  */
 export function useAnimatedPoint(point, isAnimated) {
   const [animatedPoint, setAnimatedPoint] = useState(point);
+  // Following during the render spares a marker that is not animated a timer and a second commit.
+  if (!isAnimated && animatedPoint !== point) setAnimatedPoint(point);
 
   const startAnimation = useEffectEvent(() => {
     if (animatedPoint.lat === point.lat && animatedPoint.lng === point.lng) return undefined;
-    const canAnimate = isAnimated && activeTimers.size < MAX_ACTIVE_ANIMATION_COUNT;
+    const canAnimate = activeTimers.size < MAX_ACTIVE_ANIMATION_COUNT;
     return animatePoint({
       from: animatedPoint,
       to: point,
@@ -53,5 +55,5 @@ export function useAnimatedPoint(point, isAnimated) {
 
   useEffect(() => startAnimation(), [point.lat, point.lng]);
 
-  return isAnimated ? animatedPoint : point;
+  return animatedPoint;
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, spacing, tones } from '../../styles/tokens';
+import { colors, spacing, tones, touchTargets } from '../../styles/tokens';
 import SpringPressable from '../controls/SpringPressable';
 import AppText from './AppText';
 
@@ -74,7 +74,7 @@ export default function TimelineRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', gap: 10, minHeight: touchTargets.standard },
   time: { fontSize: 15 },
   rail: { alignItems: 'center', paddingTop: 5, gap: 5 },
   dot: { width: 12, height: 12, borderRadius: 6 },

@@ -1,4 +1,5 @@
 import { formatLongDate } from '@ridebell/domain';
+import { StyleSheet } from 'react-native';
 import IconButton from '../../../components/controls/IconButton';
 import AppText from '../../../components/display/AppText';
 import StatusChip from '../../../components/display/StatusChip';
@@ -7,14 +8,15 @@ import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
 import { useOrganization } from '../../../context/SessionProvider';
 import { useIsRoomJoined } from '../../../hooks/useRealtime';
+import { spacing } from '../../../styles/tokens';
 
 /** `onRoadCount` is undefined until the manifests have loaded. */
-export default function BoardHeader({ today, onRoadCount, onFitVehicles, children }) {
+export default function BoardHeader({ today, onRoadCount, hasMap, onFitVehicles, children }) {
   const { id: orgId, timeZone } = useOrganization();
   const isLive = useIsRoomJoined(orgId);
   const hasVehicles = onRoadCount > 0;
   return (
-    <Column gap="tinyGap" hasScreenPadding>
+    <Column gap="tinyGap" hasScreenPadding style={!hasMap && styles.belowNotice}>
       <Row gap="smallGap">
         <Column gap="none" fills>
           <AppText variant="overline" tone="neutral" numberOfLines={1}>
@@ -25,7 +27,7 @@ export default function BoardHeader({ today, onRoadCount, onFitVehicles, childre
           </AppText>
         </Column>
         {hasVehicles && !isLive && <StatusChip label="Not live" />}
-        {hasVehicles && (
+        {hasVehicles && hasMap && (
           <IconButton icon="scan" label="Show all vehicles" onPress={onFitVehicles} />
         )}
       </Row>
@@ -34,3 +36,7 @@ export default function BoardHeader({ today, onRoadCount, onFitVehicles, childre
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  belowNotice: { paddingTop: spacing.gap },
+});

@@ -32,7 +32,7 @@ export default function BoardScreen() {
   const onRoadCount = query.data && filterBoardEntries(entries, IN_PROGRESS).length;
   const matchingEntries = filterBoardEntries(entries, filters);
   const mappedEntries = filterBoardEntries(matchingEntries, IN_PROGRESS);
-  const { mapProps, fitVehicles } = useFleetCamera(mappedEntries);
+  const { hasMap, mapProps, fitVehicles } = useFleetCamera(mappedEntries);
 
   const selectManifest = useCallback((manifestId) => {
     setSelectedId(manifestId);
@@ -61,7 +61,12 @@ export default function BoardScreen() {
         <VehicleMarkers entries={mappedEntries} selectedId={selectedId} onSelect={selectManifest} />
       }
     >
-      <BoardHeader today={today} onRoadCount={onRoadCount} onFitVehicles={fitVehicles}>
+      <BoardHeader
+        today={today}
+        onRoadCount={onRoadCount}
+        hasMap={hasMap}
+        onFitVehicles={fitVehicles}
+      >
         {entries.length > 0 && (
           <BoardFilters entries={entries} filters={filters} onChange={changeFilters} />
         )}

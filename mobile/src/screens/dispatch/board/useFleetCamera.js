@@ -9,16 +9,19 @@ export function useFleetCamera(entries) {
   const { livePositions } = useServices();
   const [requestCount, setRequestCount] = useState(0);
   const [frozenPointCount, setFrozenPointCount] = useState(null);
+  const [hasMap, setHasMap] = useState(true);
   const fitPoints = entries
     .map(({ id }) => livePositions.getPositionStore(id).getState())
     .filter(Boolean);
   const fittedPointCount = frozenPointCount ?? fitPoints.length;
 
   return {
+    hasMap,
     mapProps: {
       fitPoints,
       fitKey: `${requestCount} ${fittedPointCount}`,
       onCenterChange: () => setFrozenPointCount(fittedPointCount),
+      onLoadFailure: () => setHasMap(false),
     },
 
     fitVehicles() {

@@ -4,6 +4,7 @@ import {
   formatList,
   formatTime,
   getLocalDate,
+  isUnstartedManifest,
   listManifestRiderIds,
 } from '@ridebell/domain';
 
@@ -34,5 +35,13 @@ export function formatRiderNames(stops, maxCount = MAX_LISTED_NAME_COUNT) {
   return formatList(
     stops.map((stop) => stop.rider.name),
     maxCount,
+  );
+}
+
+/** A scheduled manifest whose time has passed is shown as "Not started" instead. */
+export function listShownWarnings(manifest) {
+  if (!isUnstartedManifest(manifest)) return [];
+  return manifest.warnings.filter(
+    ({ code }) => code !== 'time_in_past' || manifest.status === 'draft',
   );
 }

@@ -1,6 +1,7 @@
 import {
   getLocalDate,
   getLocalTime,
+  LIMITS,
   reportedEventSchema,
   resolveReportedEvents,
 } from '@ridebell/domain';
@@ -20,7 +21,6 @@ import { useSendDispatchEvents } from '../../../../hooks/useManifestDetail';
 import { useRequestForm } from '../../../../hooks/useRequestForm';
 import { formatEventLabel, formatEventRiders } from '../../../../utils/stopText';
 import EventCautions from './EventCautions';
-import { NOTE_FIELD_PROPS } from './noteField';
 
 /** Records an `action` for a driver whose phone is down, with the time at which it happened. */
 export default function ReportedEventSheet({ manifest, action, onClose }) {
@@ -73,14 +73,17 @@ export default function ReportedEventSheet({ manifest, action, onClose }) {
           onChange={(value) => setField('localTime', value)}
         />
         <TimeZoneNotice timeZone={timeZone} />
+        <EventCautions manifest={manifest} action={action} values={{ date, localTime }} />
         {Boolean(event.groupStatus) && (
           <FormTextField
-            {...NOTE_FIELD_PROPS}
             form={form}
+            name="note"
             label={event.groupStatus === 'other' ? 'Note' : 'Note (optional)'}
+            hint={`Sent with the alert. Up to ${LIMITS.eventNoteLength} characters.`}
+            maxLength={LIMITS.eventNoteLength}
+            multiline
           />
         )}
-        <EventCautions manifest={manifest} action={action} values={{ date, localTime }} />
       </ScrollContent>
     </ModalSheet>
   );

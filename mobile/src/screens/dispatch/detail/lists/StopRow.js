@@ -1,4 +1,4 @@
-import { formatTime, isFinishedStop, isUnstartedManifest } from '@ridebell/domain';
+import { formatTime, isFinishedStop } from '@ridebell/domain';
 import IconLine from '../../../../components/display/IconLine';
 import StatusChip from '../../../../components/display/StatusChip';
 import TimelineRow from '../../../../components/display/TimelineRow';
@@ -11,7 +11,7 @@ import {
   formatStopGroupTitle,
 } from '../../../../utils/stopText';
 import { joinDetails } from '../../../../utils/text';
-import { formatManifestTime, formatOtherDate } from '../detailText';
+import { formatManifestTime, formatOtherDate, listShownWarnings } from '../detailText';
 import StopEta from './StopEta';
 
 function formatRecordedTimes(stop, manifest, organization) {
@@ -43,11 +43,11 @@ export default function StopRow({ row, manifest, onSelectStops }) {
   const details = joinDetails([
     typeStyle.label,
     formatOtherDate(scheduledAt, manifest, organization),
-    !isNested && formatStopGroupDetails(stopGroup),
+    formatStopGroupDetails(stopGroup),
   ]);
   const recordedTimes = stop && formatRecordedTimes(stop, manifest, organization);
   const needs = stop?.rider && stop.type === 'pickup' && formatRiderNeeds(stop);
-  const warnings = (isUnstartedManifest(manifest) ? manifest.warnings : [])
+  const warnings = listShownWarnings(manifest)
     .filter(({ stopId }) => stopId === stop?.id)
     .map((warning) => warning.message);
   const spokenTexts = [time, title, details, stateStyle?.label, recordedTimes, needs, ...warnings];
@@ -57,7 +57,7 @@ export default function StopRow({ row, manifest, onSelectStops }) {
       time={isNested && !hasOwnTime ? '' : time}
       tone={stops.every(isFinishedStop) ? 'neutral' : typeStyle.tone}
       title={title}
-      subtitle={details}
+      subtitle={!isNested && details}
       trailing={stateStyle && <StatusChip {...stateStyle} />}
       isNested={isNested}
       isLast={isLast}

@@ -15,8 +15,7 @@ export default function Overview({ manifest, commands }) {
   const { timeZone } = useOrganization();
   const manifests = useMemo(() => [manifest], [manifest]);
   const [entry] = useBoardEntries(manifests, manifest.id);
-  const isUnstarted = isUnstartedManifest(manifest);
-  const capacityErrors = isUnstarted ? listCapacityErrors(manifest) : [];
+  const capacityErrors = isUnstartedManifest(manifest) ? listCapacityErrors(manifest) : [];
   const reassignResource = (resourceType) => commands.openSheet('reassign', { resourceType });
   return (
     <>
@@ -30,7 +29,7 @@ export default function Overview({ manifest, commands }) {
           action={{ label: 'Change vehicle', onPress: () => reassignResource('vehicle') }}
         />
       ))}
-      {isUnstarted && <WarningBanner entry={entry} />}
+      <WarningBanner manifest={manifest} />
       <SummaryCard entry={entry} />
       <Assignment manifest={manifest} onReassign={reassignResource} />
       <QuickActions manifest={manifest} commands={commands} />

@@ -1,7 +1,7 @@
 import {
-  DELAY_THRESHOLD_MINUTES,
   findStartAction,
   formatCount,
+  formatDuration,
   listOverdueCheckOuts,
 } from '@ridebell/domain';
 import Banner from '../../../../components/feedback/Banner';
@@ -53,9 +53,13 @@ const BANNER_BUILDERS = {
     message: `If ${manifest.driver.name}'s phone is down, record the trip here as they call in.`,
   }),
 
-  late: () => ({
-    title: `Running ${DELAY_THRESHOLD_MINUTES} minutes late or more`,
-    message: 'Linked guardians are alerted to delays automatically.',
+  // A new position arrives up to a second before the problems are listed again.
+  late: ({ position }) => ({
+    title:
+      position?.delayMinutes > 0
+        ? `Running ${formatDuration(position.delayMinutes)} late`
+        : 'Running late',
+    message: 'Linked guardians get a delay alert.',
   }),
 };
 

@@ -1,11 +1,10 @@
 import { formatCount } from '@ridebell/domain';
 import Banner from '../../../../components/feedback/Banner';
+import { listShownWarnings } from '../detailText';
 
 /** Gives the first warning. Each one is also shown at its stop. */
-export default function WarningBanner({ entry: { manifest, problems } }) {
-  const [warning, ...otherWarnings] = manifest.warnings.filter(
-    ({ code }) => code !== 'time_in_past' || !problems.includes('not_started'),
-  );
+export default function WarningBanner({ manifest }) {
+  const [warning, ...otherWarnings] = listShownWarnings(manifest);
   if (!warning) return null;
   const otherCount = formatCount(otherWarnings.length, 'more warning');
   return (

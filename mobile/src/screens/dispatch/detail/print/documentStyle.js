@@ -14,6 +14,7 @@ export const DOCUMENT_STYLE = html`<style>
       Arial,
       sans-serif;
     color: #000;
+    background: #fff;
     overflow-wrap: anywhere;
   }
   h1 {
@@ -71,6 +72,10 @@ export const DOCUMENT_STYLE = html`<style>
   }
   footer p {
     margin-bottom: 12pt;
+  }
+  .needs {
+    color: inherit;
+    font-style: italic;
   }
   .index {
     width: 18pt;

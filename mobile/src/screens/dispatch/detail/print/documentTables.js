@@ -23,7 +23,7 @@ function buildStopRow(stop, manifest, organization) {
     </td>
     <td class="${className}">
       <b>${rider?.name ?? 'Group'}</b>
-      <small>${rider && formatRiderNeeds(stop)}</small>
+      <small class="needs">${rider && formatRiderNeeds(stop)}</small>
     </td>
     <td class="${className}">
       ${formatPlace(place)}
