@@ -49,22 +49,18 @@ test('a whole manifest runs from a cold start in airplane mode', async () => {
 });
 
 test('a manifest can be started offline on the morning after the last sync', async () => {
-  const { driver } = await createTripScenario(server, { leadMinutes: 24 * 60 + 20 });
-  const app = await launchApp(server, { account: driver });
-  await expectText('Tomorrow');
-  app.setOnline(false);
+  const { driver } = await createTripScenario(server);
   const getRealTime = Date.now;
-  const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + DAY_MS);
-  try {
-    await restartApp(server, app);
+  const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() - DAY_MS);
+  const app = await launchApp(server, { account: driver });
+  await expectText('Tomorrow').finally(() => clockSpy.mockRestore());
+  app.setOnline(false);
+  await restartApp(server, app);
 
-    await pressControl('Start');
-    await pressControl('Not now');
+  await pressControl('Start');
+  await pressControl('Not now');
 
-    await expectText('Offline — 1 pending');
-  } finally {
-    clockSpy.mockRestore();
-  }
+  await expectText('Offline — 1 pending');
 });
 
 test('queued events are still shown after an app restart', async () => {
