@@ -11,7 +11,6 @@ export default function ListRow({
   titleTone,
   subtitle,
   subtitleLineCount = 3,
-  subtitleLineCount = 3,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" tone="neutral" size={18} />,
   style,
