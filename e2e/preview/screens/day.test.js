@@ -96,13 +96,13 @@ test('a selection of manifests', async ({ openApp, demo }) => {
   const page = await openManifests(openApp, demo.accounts.admin);
   await pressControl(page, 'Search');
   await enterText(page, 'Trip, driver or vehicle', 'route');
-  await captureScreen(page, 'day-search', 'Today · 6 trips');
+  await captureScreen(page, 'day-search', /^Today · \d trips/);
   await pressControls(page, ['Select', 'Select all', 'Close search']);
-  await captureScreen(page, 'day-selection', '6 selected');
+  await captureScreen(page, 'day-selection', /^\d selected/);
   await pressControl(page, 'Shift times');
   await captureScreen(page, 'day-shift', /^Move \d trips earlier/);
   await pressControls(page, ['Close', 'Cancel trips']);
-  await captureScreen(page, 'day-cancel', /riders are on board/);
+  await captureScreen(page, 'day-cancel', /^Cancel \d trips\?/);
 });
 
 test('the empty and error states of planning', async ({ openApp, server }) => {

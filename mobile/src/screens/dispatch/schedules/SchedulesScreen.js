@@ -36,7 +36,7 @@ export default function SchedulesScreen({ navigation }) {
       <EmptyState
         icon="repeat"
         title="No schedules yet"
-        message="Plan a trip once, and it repeats on the weekdays that you choose for up to a year."
+        message="Plan a trip once, and repeat it every week for up to a year."
         action={{ label: 'Add a schedule', onPress: openEditor }}
       />
     ) : (

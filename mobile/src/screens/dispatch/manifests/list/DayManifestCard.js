@@ -65,8 +65,8 @@ export default function DayManifestCard({ manifest, date, selection }) {
         {!selection.isSelecting && (
           <View style={[styles.bar, { backgroundColor: tones[statusStyle.tone].color }]} />
         )}
-        <Column gap="none" fills>
-          <Row gap="smallGap">
+        <Column fills style={styles.text}>
+          <Row gap="tinyGap" isSpread wraps>
             <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
               {formatManifestName(manifest, organization)}
             </AppText>
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
   wideTimes: { minWidth: 68 },
   time: { fontVariant: ['tabular-nums'] },
   bar: { alignSelf: 'stretch', width: 3, borderRadius: 2 },
-  name: { flex: 1 },
+  text: { gap: 2 },
+  name: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import {
   formatDuration,
   formatTimeRange,
   getLocalDate,
+  MINUTE_MS,
   planShiftSchema,
 } from '@ridebell/domain';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ import ItemList from '../../../../components/lists/ItemList';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useOrganization } from '../../../../context/SessionProvider';
 import { useBulkShift } from '../../../../hooks/useBulkChanges';
+import { useNow } from '../../../../hooks/useClock';
 import { useRequestForm } from '../../../../hooks/useRequestForm';
 import { SIGN_OPTIONS } from '../../editor/times/ShiftSheet';
 import ManifestSummaryRow from '../ManifestSummaryRow';
@@ -68,6 +70,11 @@ export default function BulkShiftSheet({ initialManifests, skippedCount, onSucce
   });
   const { data: values } = planShiftSchema.safeParse(useWatch({ control: form.control }));
 
+  const now = useNow(MINUTE_MS);
+  const pastManifests = values
+    ? manifests.filter(({ firstStopAt }) => addMinutes(firstStopAt, sign * values.minutes) < now)
+    : [];
+
   const header = (
     <Column>
       <FormTextField
@@ -78,6 +85,12 @@ export default function BulkShiftSheet({ initialManifests, skippedCount, onSucce
         autoComplete="off"
         selectTextOnFocus
       />
+      {pastManifests.length > 0 && (
+        <Banner
+          tone="accent"
+          title={`${formatCount(pastManifests.length, 'trip')} would start in the past`}
+        />
+      )}
       {skippedCount > 0 && (
         <Banner
           tone="accent"

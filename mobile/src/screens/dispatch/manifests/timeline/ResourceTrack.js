@@ -4,13 +4,7 @@ import AppText from '../../../../components/display/AppText';
 import { colors, spacing } from '../../../../styles/tokens';
 import { RECORD_TYPES } from '../../../../utils/recordTypes';
 import SpanBlock from './SpanBlock';
-import { LANE_HEIGHT, MAX_FONT_SCALE, NAME_COLUMN_WIDTH } from './timelineLayout';
-
-const LANE_GAP = 4;
-
-function getLaneTop(laneIndex) {
-  return LANE_GAP + laneIndex * (LANE_HEIGHT + LANE_GAP);
-}
+import { getRowHeight, MAX_FONT_SCALE, NAME_COLUMN_WIDTH } from './timelineLayout';
 
 /** One driver's or vehicle's row of the timeline. */
 export default function ResourceTrack({ row, resourceType, hours, selection, pinnedStyle }) {
@@ -19,11 +13,11 @@ export default function ResourceTrack({ row, resourceType, hours, selection, pin
   const isFree = lanes.length === 0;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height: getRowHeight(row) }]}>
       <Animated.View
         accessible
         accessibilityLabel={`${name}, ${isFree ? 'free all day' : formatCount(lanes.flat().length, 'trip')}`}
-        style={[styles.nameCell, { height: getLaneTop(Math.max(1, lanes.length)) }, pinnedStyle]}
+        style={[styles.nameCell, pinnedStyle]}
       >
         <AppText
           variant="captionStrong"
@@ -41,7 +35,8 @@ export default function ResourceTrack({ row, resourceType, hours, selection, pin
           <SpanBlock
             key={index}
             manifest={manifest}
-            top={getLaneTop(laneIndex)}
+            nextManifest={lane[index + 1]}
+            laneIndex={laneIndex}
             hours={hours}
             selection={selection}
           />
@@ -54,6 +49,7 @@ export default function ResourceTrack({ row, resourceType, hours, selection, pin
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   nameCell: {
+    flex: 1,
     zIndex: 1,
     justifyContent: 'center',
     width: NAME_COLUMN_WIDTH,

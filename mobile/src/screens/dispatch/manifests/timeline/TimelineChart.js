@@ -67,7 +67,7 @@ export default function TimelineChart({ rows, date, isToday, resourceType, selec
       <View style={{ width: NAME_COLUMN_WIDTH + hours.length * HOUR_WIDTH }}>
         <TimelineAxis hours={hours} now={now} pinnedStyle={pinnedStyle} />
         <View style={styles.chart}>
-          <TimelineGrid hours={hours} now={now} pinnedStyle={pinnedStyle} />
+          <TimelineGrid rows={rows} hours={hours} now={now} pinnedStyle={pinnedStyle} />
           <FlashList
             key={resourceType}
             data={rows}

@@ -1,12 +1,13 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors } from '../../../../styles/tokens';
-import { getInstantOffset, NAME_COLUMN_WIDTH } from './timelineLayout';
+import { getInstantOffset, getRowHeight, NAME_COLUMN_WIDTH } from './timelineLayout';
 
 /** Behind the rows: a line per hour, and a gold one if there is a `now`. */
-export default function TimelineGrid({ hours, now, pinnedStyle }) {
+export default function TimelineGrid({ rows, hours, now, pinnedStyle }) {
+  const maxHeight = rows.reduce((height, row) => height + getRowHeight(row), 0);
   const getPosition = (instant) => ({ left: NAME_COLUMN_WIDTH + getInstantOffset(instant, hours) });
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, { maxHeight }]}>
       {hours.map((hour) => (
         <View key={hour} style={[styles.line, getPosition(hour)]} />
       ))}

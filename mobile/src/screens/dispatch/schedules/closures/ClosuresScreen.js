@@ -1,9 +1,4 @@
-import {
-  formatCount,
-  formatDateRange,
-  formatDateWithYear,
-  groupClosurePeriods,
-} from '@ridebell/domain';
+import { formatDateRange, formatDateWithYear, groupClosurePeriods } from '@ridebell/domain';
 import { useState } from 'react';
 import IconButton from '../../../../components/controls/IconButton';
 import TextButton from '../../../../components/controls/TextButton';
@@ -15,7 +10,6 @@ import Card from '../../../../components/layout/Card';
 import Screen from '../../../../components/layout/Screen';
 import QueryList from '../../../../components/lists/QueryList';
 import { useClosures } from '../../../../hooks/useClosures';
-import { joinDetails } from '../../../../utils/text';
 import NewClosureSheet from './NewClosureSheet';
 import ReopeningSheet from './ReopeningSheet';
 
@@ -37,16 +31,12 @@ export default function ClosuresScreen({ route }) {
   const startAdding = () => setIsAdding(true);
 
   function renderPeriod(period) {
-    const dateCount = period.closures.length;
     return (
       <Card>
         <ListRow
           leading={<IconTile icon="snow" tone="danger" />}
           title={period.note ?? 'Closed'}
-          subtitle={joinDetails([
-            formatPeriod(period),
-            dateCount > 1 && formatCount(dateCount, 'day'),
-          ])}
+          subtitle={formatPeriod(period)}
           trailing={
             <TextButton
               label="Reopen"

@@ -64,7 +64,7 @@ export default function NewClosureSheet({ initialDate, onClose }) {
   return (
     <ModalSheet
       title="New closure"
-      subtitle="You see any trips that it cancels before it is saved."
+      subtitle="You confirm any trips that it cancels."
       hasUnsavedChanges={form.isDirty}
       footer={<SubmitButton form={form} label="Add closure" />}
       onClose={onClose}

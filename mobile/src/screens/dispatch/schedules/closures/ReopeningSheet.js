@@ -9,6 +9,7 @@ import ScrollContent from '../../../../components/layout/ScrollContent';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useToast } from '../../../../context/ToastProvider';
 import { useDeleteClosures } from '../../../../hooks/useClosures';
+import { joinDetails } from '../../../../utils/text';
 import RestoredTripsSheet from './RestoredTripsSheet';
 
 /** Lists the whole period, then each of its dates, as `{ label, id, startDate, endDate }`. */
@@ -56,8 +57,8 @@ export default function ReopeningSheet({ period, onClose }) {
   );
   return (
     <ModalSheet
-      title={`Reopen ${datesText}?`}
-      subtitle={period.note}
+      title="Reopen"
+      subtitle={joinDetails([period.note, datesText])}
       footer={footer}
       onClose={onClose}
     >

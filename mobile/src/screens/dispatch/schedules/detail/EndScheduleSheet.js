@@ -64,7 +64,7 @@ export default function EndScheduleSheet({ schedule, today, onClose }) {
   return (
     <ModalSheet
       title="End early"
-      subtitle={`Its last day is now ${formatDateWithYear(schedule.endDate)}.`}
+      subtitle={`It currently ends on ${formatDateWithYear(schedule.endDate)}.`}
       footer={footer}
       onClose={onClose}
     >

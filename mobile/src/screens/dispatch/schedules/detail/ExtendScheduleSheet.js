@@ -74,7 +74,7 @@ export default function ExtendScheduleSheet({ schedule, today, onClose }) {
   return (
     <ModalSheet
       title="Extend schedule"
-      subtitle={`Its last day is now ${formatDateWithYear(schedule.endDate)}.`}
+      subtitle={`It currently ends on ${formatDateWithYear(schedule.endDate)}.`}
       footer={footer}
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatRelativeDate } from '@ridebell/domain';
+import { View } from 'react-native';
 import IconTile from '../../../../components/display/IconTile';
 import ListRow from '../../../../components/display/ListRow';
 import StatusChip from '../../../../components/display/StatusChip';
@@ -35,15 +36,30 @@ export default function ScheduleDateRow({ entry, today }) {
   } = EXCEPTION_STYLES[exception] ?? getManifestStatusStyle(manifest);
   const hasChip = exception !== null || manifest.status !== 'scheduled';
   const title = formatRelativeDate(date, today);
+  const accessibilityLabel = `${title}, ${label}`;
+  const rowProps = {
+    leading: <IconTile icon={icon} tone={tone} />,
+    title,
+    subtitle: formatEntryDetails(entry, organization),
+    trailing: hasChip ? <StatusChip label={label} tone={tone} /> : undefined,
+  };
 
+  if (!manifest) {
+    return (
+      <View
+        accessible
+        accessibilityLabel={accessibilityLabel}
+        accessibilityHint={rowProps.subtitle}
+      >
+        <ListRow {...rowProps} />
+      </View>
+    );
+  }
   return (
     <ListRow
-      accessibilityLabel={`${title}, ${label}`}
-      leading={<IconTile icon={icon} tone={tone} />}
-      title={title}
-      subtitle={formatEntryDetails(entry, organization)}
-      trailing={hasChip ? <StatusChip label={label} tone={tone} /> : undefined}
-      onPress={manifest && (() => navigation.push('ManifestDetail', { manifestId: manifest.id }))}
+      {...rowProps}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => navigation.push('ManifestDetail', { manifestId: manifest.id })}
     />
   );
 }

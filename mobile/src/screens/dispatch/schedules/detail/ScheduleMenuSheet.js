@@ -37,7 +37,7 @@ export default function ScheduleMenuSheet({ schedule, name, today, onEnd, onClos
     const date = getFirstEditableDate(schedule, today);
     return {
       label: `Substitute the ${resourceType}`,
-      description: `Replace ${getTitle(original)} on all trips for a day or longer`,
+      description: `Replace ${getTitle(original)} for a day or longer`,
       icon,
       onPress: () =>
         navigation.navigate('Substitution', { resourceType, originalId: original.id, date }),

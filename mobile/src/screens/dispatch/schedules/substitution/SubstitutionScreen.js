@@ -1,7 +1,7 @@
 import { formatCount } from '@ridebell/domain';
 import { useState } from 'react';
+import IconLine from '../../../../components/display/IconLine';
 import TimeZoneNotice from '../../../../components/display/TimeZoneNotice';
-import EmptyState from '../../../../components/feedback/EmptyState';
 import Screen from '../../../../components/layout/Screen';
 import Section from '../../../../components/layout/Section';
 import QueryList from '../../../../components/lists/QueryList';
@@ -45,7 +45,7 @@ export default function SubstitutionScreen({ route }) {
       )}
     </>
   );
-  const emptyTitle = originalId
+  const emptyText = originalId
     ? `This ${resourceType} has no trips left on these dates`
     : `Choose the ${resourceType} to see the trips that need a substitute`;
 
@@ -59,7 +59,7 @@ export default function SubstitutionScreen({ route }) {
         items={trips}
         canRefresh={false}
         header={header}
-        emptyState={<EmptyState icon="swap-horizontal" tone="neutral" title={emptyTitle} />}
+        emptyState={<IconLine icon="information-circle-outline" text={emptyText} />}
         renderRow={(trip) => <AffectedTripRow trip={trip} />}
       />
     </Screen>
