@@ -18,6 +18,11 @@ export function listVisibleTexts() {
   return screen.queryAllByText(/\S/).map((element) => [element.props.children].flat().join(''));
 }
 
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+export function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
 function appendVisibleText(error) {
   return new Error(`${error.message.split('\n')[0]}\nOn screen: ${listVisibleTexts().join(' | ')}`);
 }

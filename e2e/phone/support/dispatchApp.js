@@ -9,7 +9,7 @@ import {
 } from '@ridebell/dev/fixtures/index.js';
 import { sortBy } from '@ridebell/domain';
 import { screen } from '@testing-library/react-native';
-import { expectText, pressControl } from './actions.js';
+import { expectText, getCellIndex, pressControl } from './actions.js';
 import { launchApp } from './phoneApp.js';
 
 /** Launches the app of a scenario's admin, and waits until Board receives live updates. */
@@ -54,11 +54,6 @@ export async function addSecondTrip({ provider }, { leadMinutes = 40, isStarted 
   });
   if (isStarted) await sendEvent(driver, manifest, { kind: 'start_manifest' });
   return { driver, manifest };
-}
-
-// FlashList recycles its cells, so their order in the tree is not their order on screen.
-function getCellIndex(element) {
-  return element.props.index ?? getCellIndex(element.parent);
 }
 
 /** Lists the texts of list rows that match `pattern`, top to bottom. */

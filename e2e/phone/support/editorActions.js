@@ -8,7 +8,7 @@ import {
 } from '@ridebell/dev/fixtures/index.js';
 import { getLocalDate, getLocalTime, resolveLocalTime, sortBy } from '@ridebell/domain';
 import { screen } from '@testing-library/react-native';
-import { chooseTime, expectText, openTab, pressControl } from './actions.js';
+import { chooseTime, expectText, getCellIndex, openTab, pressControl } from './actions.js';
 import { launchApp } from './phoneApp.js';
 
 const STOP_ROW_PATTERN = /^(\d\d:\d\d), (.+?), .* on board/;
@@ -100,11 +100,6 @@ export async function addRiderStop(riderName, localTime) {
   await pressControl('Time');
   await chooseTime(localTime);
   await pressControl('Add stop');
-}
-
-// FlashList recycles its cells, so their order in the tree is not their order on screen.
-function getCellIndex(element) {
-  return element.props.index ?? getCellIndex(element.parent);
 }
 
 /** Lists the editor's stop rows from top to bottom, as in '09:00 Maya Chen'. */
