@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { Share } from 'react-native';
+import { ignoreError } from '../utils/promises';
 
 const HAPTIC_EFFECTS = {
   tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -14,9 +15,6 @@ let wakeLockCount = 0;
 
 // This must run at module scope, before the first render would hide the splash screen.
 SplashScreen.preventAutoHideAsync();
-
-// Haptics reject without a vibrator, and wake locks once Android has destroyed the activity.
-function ignoreError() {}
 
 export const device = {
   getTimeZone() {
@@ -31,13 +29,14 @@ export const device = {
   keepScreenAwake() {
     wakeLockCount += 1;
     const tag = `ridebell-${wakeLockCount}`;
+    // Both calls reject once Android has destroyed the activity.
     const activation = activateKeepAwakeAsync(tag).catch(ignoreError);
     return () => {
       activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
     };
   },
 
-  /** `kind` is 'tap', 'success' or 'warning'. */
+  /** `kind` is 'tap', 'success' or 'warning'. A device without a vibrator plays nothing. */
   playHapticFeedback(kind) {
     HAPTIC_EFFECTS[kind]().catch(ignoreError);
   },

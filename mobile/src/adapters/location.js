@@ -2,6 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { colors } from '../styles/tokens';
+import { createOperationQueue } from '../utils/promises';
 import { convertPermission } from './permissions';
 
 const LOCATION_TASK_NAME = 'ridebell-position-sharing';
@@ -78,13 +79,8 @@ function createForegroundUpdates() {
 
 export function createLocation() {
   const updates = isRunningInExpoGo() ? createForegroundUpdates() : createBackgroundUpdates();
-  let lastOperation = Promise.resolve();
-
   // A stop that overtook a pending start would leave the location shared after the trip.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createOperationQueue();
 
   return {
     async getPermission() {

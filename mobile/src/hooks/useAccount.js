@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesProvider';
 import { useSession } from '../context/SessionProvider';
-
-// The choice of membership applies even if it could not be stored for the next launch.
-function ignoreStorageError() {}
+import { ignoreError } from '../utils/promises';
 
 /** A mutation that changes what `useSession` returns. It settles after the account is fetched again. */
 export function useAccountMutation(mutationFn) {
@@ -14,7 +12,8 @@ export function useAccountMutation(mutationFn) {
 /** Returns `switchMembership(membershipId)`, which opens the first tab of that role. */
 export function useSwitchMembership() {
   const { selectMembership } = useSession();
-  return (membershipId) => selectMembership(membershipId).catch(ignoreStorageError);
+  // The choice applies even if it could not be stored for the next launch.
+  return (membershipId) => selectMembership(membershipId).catch(ignoreError);
 }
 
 export function useUpdateProfile() {

@@ -1,4 +1,5 @@
 import { listDistinct, SECOND_MS } from '@ridebell/domain';
+import { createOperationQueue } from '../utils/promises';
 
 const RETRY_DELAY_MS = 15 * SECOND_MS;
 
@@ -8,16 +9,15 @@ const RETRY_DELAY_MS = 15 * SECOND_MS;
  */
 export function createSignOut({ adapters, api, sessionStore }) {
   const { appState, network, secureStorage } = adapters;
-  let lastUpdate = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
   let retryTimer = null;
   let isStopped = false;
 
   // Updates run in sequence, so that none overwrites a token that another has just added.
   function updateStoredTokens(getNextTokens) {
-    const applyUpdate = async () =>
-      secureStorage.writeTokensToRevoke(getNextTokens(await secureStorage.readTokensToRevoke()));
-    lastUpdate = lastUpdate.then(applyUpdate, applyUpdate);
-    return lastUpdate;
+    return enqueueOperation(async () =>
+      secureStorage.writeTokensToRevoke(getNextTokens(await secureStorage.readTokensToRevoke())),
+    );
   }
 
   async function revokeToken(token) {

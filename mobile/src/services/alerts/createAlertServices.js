@@ -1,7 +1,6 @@
+import { ignoreError } from '../../utils/promises';
 import { createStore } from '../createStore';
 import { createPushRegistration } from './pushRegistration';
-
-function ignoreError() {}
 
 /**
  * `tappedAlertStore` holds a tapped alert or push until its screen opens. It is outside React

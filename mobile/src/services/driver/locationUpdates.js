@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@ridebell/domain';
+import { createOperationQueue } from '../../utils/promises';
 import { createStore } from '../createStore';
 
 // Location can be turned off, and a manifest become overdue, without any event reaching the app.
@@ -12,7 +13,7 @@ const CHECK_INTERVAL_MS = 15 * SECOND_MS;
 export function createLocationUpdates({ adapters, runStore }, { getManifestId, onPositions }) {
   const { appState, location } = adapters;
   const sharingStore = createStore({ manifestId: null, status: 'off' });
-  let lastSync = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
   let checkTimer = null;
   let isStopped = false;
 
@@ -50,8 +51,7 @@ export function createLocationUpdates({ adapters, runStore }, { getManifestId, o
 
   /** Starts or stops the updates as the current manifest and the permission require. */
   function syncUpdates({ forcesRestart = false } = {}) {
-    lastSync = lastSync.then(() => applyCurrentManifest(forcesRestart));
-    return lastSync;
+    return enqueueOperation(() => applyCurrentManifest(forcesRestart));
   }
 
   runStore.subscribe(() => syncUpdates());

@@ -1,3 +1,4 @@
+import { createOperationQueue, ignoreError } from '../../utils/promises';
 import { createStore } from '../createStore';
 import { hasUnresolvedEvents } from './runs';
 import { createRunStorage } from './runStorage';
@@ -5,19 +6,12 @@ import { createRunStorage } from './runStorage';
 const UNLOADED_STATE = { userId: null, runs: [] };
 const WRITE_FAILURE_MESSAGE = "That wasn't saved. Free some storage on this phone and try again.";
 
-function ignoreError() {}
-
 /** Holds `{ userId, runs }` of the signed-in user. `userId` is null until their runs are loaded. */
 export function createRunStore({ adapters, sessionStore }) {
   const storage = createRunStorage(adapters.keyValueStorage);
   const store = createStore(UNLOADED_STATE);
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
   let sessionUserId = null;
-
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
 
   function findRun(runId) {
     return store.getState().runs.find((run) => run.id === runId);
