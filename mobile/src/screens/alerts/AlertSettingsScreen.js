@@ -1,4 +1,5 @@
 import { DISPATCH_ROLES, LINKED_ROLES } from '@ridebell/domain';
+import PushPermissionCard from '../../components/alerts/PushPermissionCard';
 import AppText from '../../components/display/AppText';
 import QueryContent from '../../components/feedback/QueryContent';
 import Screen from '../../components/layout/Screen';
@@ -6,7 +7,6 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import Section from '../../components/layout/Section';
 import { useSession } from '../../context/SessionProvider';
 import { useAlertSettings } from '../../hooks/useAlertSettings';
-import PushPermissionCard from './PushPermissionCard';
 import DispatchAlertSettings from './settings/DispatchAlertSettings';
 import LinkedAlertSettings from './settings/LinkedAlertSettings';
 import TestAlertCard from './settings/TestAlertCard';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import PushPermissionCard from '../../components/alerts/PushPermissionCard';
 import IconButton from '../../components/controls/IconButton';
 import TextButton from '../../components/controls/TextButton';
 import AppText from '../../components/display/AppText';
@@ -13,7 +14,6 @@ import { usePushRegistration } from '../../hooks/usePushRegistration';
 import { spacing } from '../../styles/tokens';
 import AlertRow from './AlertRow';
 import { listAlertRows } from './alertRows';
-import PushPermissionCard from './PushPermissionCard';
 
 function getRowType(row) {
   return row.dayLabel ? 'day' : 'alert';

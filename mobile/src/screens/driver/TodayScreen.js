@@ -5,6 +5,7 @@ import {
   groupBy,
   isEndedManifest,
 } from '@ridebell/domain';
+import PushPermissionCard from '../../components/alerts/PushPermissionCard';
 import TimeZoneNotice from '../../components/display/TimeZoneNotice';
 import EmptyState from '../../components/feedback/EmptyState';
 import QueryStatus from '../../components/feedback/QueryStatus';
@@ -14,7 +15,6 @@ import Section from '../../components/layout/Section';
 import { useOrganization } from '../../context/SessionProvider';
 import { useToday } from '../../hooks/useClock';
 import { useAssignedManifests, useRuns } from '../../hooks/useDriverManifests';
-import PushPermissionCard from '../alerts/PushPermissionCard';
 import QueueStrip from './status/QueueStrip';
 import RejectedEvents from './status/RejectedEvents';
 import SharingStrip from './status/SharingStrip';

@@ -1,4 +1,5 @@
 import { getFirstName, getLocalTime, isTrackableTrip, MINUTE_MS, sortBy } from '@ridebell/domain';
+import PushPermissionCard from '../../components/alerts/PushPermissionCard';
 import IconButton from '../../components/controls/IconButton';
 import QueryContent from '../../components/feedback/QueryContent';
 import Screen from '../../components/layout/Screen';
@@ -8,7 +9,6 @@ import { useSession } from '../../context/SessionProvider';
 import { useNow } from '../../hooks/useClock';
 import { useLinkedRiders } from '../../hooks/useRiderTrips';
 import OwnLinkRequestCard from '../account/joining/OwnLinkRequestCard';
-import PushPermissionCard from '../alerts/PushPermissionCard';
 import RiderCard from './home/RiderCard';
 import NoRidersState from './NoRidersState';
 

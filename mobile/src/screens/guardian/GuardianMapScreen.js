@@ -3,10 +3,10 @@ import EmptyState from '../../components/feedback/EmptyState';
 import QueryStatus, { getVisibleData } from '../../components/feedback/QueryStatus';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
+import RiderChips from '../../components/riders/RiderChips';
 import { useLinkedRiders } from '../../hooks/useRiderTrips';
 import TripMap from './map/TripMap';
 import NoRidersState from './NoRidersState';
-import RiderChips from './RiderChips';
 import { describeUnavailableService } from './tripText';
 
 const NO_TRIP_STATE = {

@@ -3,8 +3,8 @@ import QueryStatus, { getVisibleData } from '../../components/feedback/QueryStat
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { useViewedRider } from '../../hooks/useRiderTrips';
+import { formatPossessive } from '../../utils/riderText';
 import TripList from './trips/TripList';
-import { formatPossessive } from './tripText';
 
 /** Route params: `{ riderId, period?, manifestId? }`. The trips of `manifestId` are outlined. */
 export default function RiderTripsScreen({ route }) {

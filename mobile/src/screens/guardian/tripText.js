@@ -5,10 +5,10 @@ import {
   formatRelativeDate,
   formatTime,
   getDaysBetween,
-  getFirstName,
   getLocalDate,
   GROUP_STATUS_LABELS,
 } from '@ridebell/domain';
+import { isOwnRider } from '../../utils/riderText';
 import { joinDetails } from '../../utils/text';
 
 /** Returns the `{ icon, title, message }` for a provider whose subscription has ended. */
@@ -18,16 +18,6 @@ export function describeUnavailableService(organization) {
     title: 'Service unavailable from provider',
     message: `Tracking and alerts are off. Ask ${organization.name} about trips.`,
   };
-}
-
-/** Whether the signed-in user is this rider, and not their guardian or dispatcher. */
-export function isOwnRider(rider) {
-  return rider.role === 'rider';
-}
-
-/** Formats "Maya's", or 'Your' for the rider's own account. */
-export function formatPossessive(rider) {
-  return isOwnRider(rider) ? 'Your' : `${getFirstName(rider.name)}'s`;
 }
 
 /** Formats the day of `instant` for use inside a sentence: 'today' or 'on Tue 12 Jan'. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import PushPermissionCard from '../../../components/alerts/PushPermissionCard';
 import PillButton from '../../../components/controls/PillButton';
 import AppText from '../../../components/display/AppText';
 import IconTile from '../../../components/display/IconTile';
@@ -7,7 +8,6 @@ import Column from '../../../components/layout/Column';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import { useSession } from '../../../context/SessionProvider';
 import { spacing } from '../../../styles/tokens';
-import PushPermissionCard from '../../alerts/PushPermissionCard';
 import OwnLinkRequestCard from './OwnLinkRequestCard';
 import { summarizeLinkRequests } from './summarizeLinkRequests';
 

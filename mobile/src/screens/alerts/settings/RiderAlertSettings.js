@@ -6,8 +6,8 @@ import IconTile from '../../../components/display/IconTile';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
 import Section from '../../../components/layout/Section';
-import RiderChips from '../../guardian/RiderChips';
-import { formatPossessive, isOwnRider } from '../../guardian/tripText';
+import RiderChips from '../../../components/riders/RiderChips';
+import { formatPossessive, isOwnRider } from '../../../utils/riderText';
 import KindSwitches from './KindSwitches';
 
 /** The kinds that notify the user, for one of `riders` at a time. */

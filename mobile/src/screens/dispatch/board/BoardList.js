@@ -1,9 +1,9 @@
 import { canAcceptLinks } from '@ridebell/domain';
+import PushPermissionCard from '../../../components/alerts/PushPermissionCard';
 import EmptyState from '../../../components/feedback/EmptyState';
 import MapSheetList from '../../../components/sheets/MapSheetList';
 import { useOrganization } from '../../../context/SessionProvider';
 import { useIsAdmin } from '../../../hooks/useIsAdmin';
-import PushPermissionCard from '../../alerts/PushPermissionCard';
 import BoardCard from './BoardCard';
 import NoTripsState from './NoTripsState';
 import SubscriptionBanner from './SubscriptionBanner';

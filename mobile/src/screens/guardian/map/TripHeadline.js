@@ -11,9 +11,10 @@ import AppText from '../../../components/display/AppText';
 import StatusChip from '../../../components/display/StatusChip';
 import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
+import { formatPossessive } from '../../../utils/riderText';
 import { joinDetails } from '../../../utils/text';
 import { getTripStyle } from '../tripStyles';
-import { describeKeyTime, formatPossessive, formatRemainingTime } from '../tripText';
+import { describeKeyTime, formatRemainingTime } from '../tripText';
 
 function getPositionStyle({ position, now }) {
   if (!position) return { label: 'No GPS', tone: 'danger' };

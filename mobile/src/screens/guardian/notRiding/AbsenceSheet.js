@@ -10,7 +10,7 @@ import { useToday } from '../../../hooks/useClock';
 import { useCreationId } from '../../../hooks/useCreationId';
 import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useCreateAbsence } from '../../../hooks/useRiderTrips';
-import { formatPossessive } from '../tripText';
+import { formatPossessive } from '../../../utils/riderText';
 
 /** Marks a rider as not riding for a date range, which starts as `initialDate` or else today. */
 export default function AbsenceSheet({ rider, initialDate, onClose }) {

@@ -2,7 +2,8 @@ import { getLocalDate } from '@ridebell/domain';
 import { useState } from 'react';
 import PillButton from '../../../components/controls/PillButton';
 import ActionSheet from '../../../components/sheets/ActionSheet';
-import { formatDayAndTime, isOwnRider } from '../tripText';
+import { isOwnRider } from '../../../utils/riderText';
+import { formatDayAndTime } from '../tripText';
 import AbsenceSheet from './AbsenceSheet';
 import { useRideActions } from './useRideActions';
 

@@ -2,7 +2,8 @@ import { findUndoableCancellation, LINKED_ROLES } from '@ridebell/domain';
 import { getCurrentInstant } from '../../../hooks/useClock';
 import { useSendRideEvent } from '../../../hooks/useRiderTrips';
 import { useRunAction } from '../../../hooks/useRunAction';
-import { formatDayAndTime, formatPossessive } from '../tripText';
+import { formatPossessive } from '../../../utils/riderText';
+import { formatDayAndTime } from '../tripText';
 
 function createFinalCancellationConfirmation(trip, organization) {
   return {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@ridebell/domain';
+import ShortcutCard from '../../../components/display/ShortcutCard';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import OverloadedManifestsCard from '../rider/OverloadedManifestsCard';
-import ShortcutCard from '../ShortcutCard';
 import ImportCounts from './ImportCounts';
 
 export default function ResultStep({ steps: { report } }) {

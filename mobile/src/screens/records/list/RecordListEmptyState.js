@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import ShortcutCard from '../../../components/display/ShortcutCard';
 import EmptyState from '../../../components/feedback/EmptyState';
 import { RECORD_TYPES } from '../../../utils/recordTypes';
-import ShortcutCard from '../ShortcutCard';
 
 const PURPOSES = {
   vehicle: 'Every manifest is checked against the seats of its vehicle.',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@ridebell/domain';
 import { useState } from 'react';
+import ShortcutCard from '../../../components/display/ShortcutCard';
 import { useUnpinnedAddresses } from '../../../hooks/usePlaces';
-import ShortcutCard from '../ShortcutCard';
 import RecordList from './RecordList';
 import RiderFilterChips from './RiderFilterChips';
 

@@ -1,10 +1,10 @@
 import IconButton from '../../../components/controls/IconButton';
+import ShortcutCard from '../../../components/display/ShortcutCard';
 import QueryContent from '../../../components/feedback/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import { useRecord } from '../../../hooks/useRecords';
 import LinkedUsersSection from '../links/LinkedUsersSection';
-import ShortcutCard from '../ShortcutCard';
 import AddressChangeCard from './AddressChangeCard';
 import DeleteRiderButton from './DeleteRiderButton';
 import OverloadedManifestsCard from './OverloadedManifestsCard';

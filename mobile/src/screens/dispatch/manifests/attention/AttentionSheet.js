@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import ShortcutCard from '../../../../components/display/ShortcutCard';
 import ItemList from '../../../../components/lists/ItemList';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useOrganization } from '../../../../context/SessionProvider';
-import ShortcutCard from '../../../records/ShortcutCard';
 import { describeAttentionItem } from './attentionText';
 
 export default function AttentionSheet({ items, onClose }) {

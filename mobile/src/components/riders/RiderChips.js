@@ -1,7 +1,7 @@
 import { getFirstName } from '@ridebell/domain';
-import ChipRow from '../../components/controls/ChipRow';
-import FilterChip from '../../components/controls/FilterChip';
 import { joinDetails } from '../../utils/text';
+import ChipRow from '../controls/ChipRow';
+import FilterChip from '../controls/FilterChip';
 
 // One child has a rider record at each of their providers.
 function formatRiderLabel(rider, riders) {

@@ -1,7 +1,7 @@
-import Icon from '../../components/display/Icon';
-import IconTile from '../../components/display/IconTile';
-import ListRow from '../../components/display/ListRow';
-import Card from '../../components/layout/Card';
+import Card from '../layout/Card';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import ListRow from './ListRow';
 
 /** A card that opens another screen. */
 export default function ShortcutCard({ icon, tone, title, subtitle, onPress }) {

@@ -1,12 +1,12 @@
-import PillButton from '../../components/controls/PillButton';
-import IconTile from '../../components/display/IconTile';
-import ListRow from '../../components/display/ListRow';
-import Card from '../../components/layout/Card';
-import Row from '../../components/layout/Row';
 import { useSession } from '../../context/SessionProvider';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { usePushRegistration } from '../../hooks/usePushRegistration';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import PillButton from '../controls/PillButton';
+import IconTile from '../display/IconTile';
+import ListRow from '../display/ListRow';
+import Card from '../layout/Card';
+import Row from '../layout/Row';
 
 const DISPATCH_EXPLANATION = 'Hear about late starts, delays and no-shows while the app is closed.';
 const WAITING_EXPLANATION = 'Know as soon as your provider answers.';
