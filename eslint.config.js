@@ -71,7 +71,8 @@ module.exports = defineConfig([
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The strongly connected components are calculated again per file, which is slower than the search.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },
