@@ -43,12 +43,38 @@ async function countListeners() {
   return (await queryConnections('pid', "query ilike 'listen%'")).length;
 }
 
-/** Blocks every insert of a notification until the connections are dropped. */
+/** Blocks every insert of a notification until the returned client ends or is dropped. */
 async function lockNotificationsTable() {
   const client = new Client({ connectionString: databaseUrl });
   client.on('error', () => client.end());
   await client.connect();
   await client.query('begin; lock table notifications in share mode');
+  return client;
+}
+
+function waitForBlockedEventWrite() {
+  const condition = "wait_event_type = 'Lock' and query like '%precondition%'";
+  return waitUntil(async () => (await queryConnections('pid', condition)).length > 0);
+}
+
+function waitForPush(token) {
+  return waitUntil(() => relay.notifications.find(({ tokens }) => tokens[0] === token));
+}
+
+/** Sends the headers of a check-in. Returns the `request` and the `body` that completes it. */
+async function openCheckInRequest({ driver, manifest, pickup }) {
+  const { apiUrl, clock } = driver.server;
+  const event = { id: randomUUID(), kind: 'check_in', stopId: pickup.id, at: clock.now() };
+  const request = createRequest(`${apiUrl}/manifests/${manifest.id}/events`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${driver.token}`,
+      'Content-Type': 'application/json',
+      Expect: '100-continue',
+    },
+  });
+  await once(request, 'continue');
+  return { request, body: JSON.stringify({ events: [event] }) };
 }
 
 for (const socketAdapter of ['', 'postgres']) {
@@ -70,9 +96,7 @@ for (const socketAdapter of ['', 'postgres']) {
       await sendStopEvent(driver, 'check_in', pickup);
 
       const alert = await connection.waitForPayload('alert');
-      const push = await waitUntil(() =>
-        relay.notifications.find(({ tokens }) => tokens[0] === token),
-      );
+      const push = await waitForPush(token);
       assert.deepEqual([alert.title, push.title], ['Maya is on board', 'Maya is on board']);
     });
 
@@ -84,8 +108,7 @@ for (const socketAdapter of ['', 'postgres']) {
         sendStopEvent(driver, 'check_in', pickup, { id }),
         /returned 5/,
       );
-      const isBlockedInsert = `wait_event_type = 'Lock' and backend_xid is not null`;
-      await waitUntil(async () => (await queryConnections('pid', isBlockedInsert)).length > 0);
+      await waitForBlockedEventWrite();
       await dropConnections();
       await failure;
 
@@ -106,25 +129,37 @@ for (const socketAdapter of ['', 'postgres']) {
 describe('SIGTERM', () => {
   test('finishes an open request, closes sockets and exits with code 0', async () => {
     const server = await startServer({ SOCKET_ADAPTER: 'postgres' });
-    const { driver, manifest, pickup } = await createStartedTrip(server);
-    const { socket } = await connectSocket(driver);
-    const event = { id: randomUUID(), kind: 'check_in', stopId: pickup.id, at: server.clock.now() };
-    const request = createRequest(`${server.apiUrl}/manifests/${manifest.id}/events`, {
-      method: 'POST',
-      headers: {
-        Authorization: `Bearer ${driver.token}`,
-        'Content-Type': 'application/json',
-        Expect: '100-continue',
-      },
-    });
-    await once(request, 'continue');
+    const trip = await createStartedTrip(server);
+    const { socket } = await connectSocket(trip.driver);
+    const { request, body } = await openCheckInRequest(trip);
 
     const exit = server.close();
     await waitUntil(() => socket.disconnected);
-    const [response] = await once(request.end(JSON.stringify({ events: [event] })), 'response');
+    const [response] = await once(request.end(body), 'response');
 
     assert.equal(response.resume().statusCode, 200);
     assert.equal(await exit, 0);
+  });
+
+  test('the next process pushes the alert of an event whose client had disconnected', async (testContext) => {
+    const server = await startServer();
+    testContext.after(() => server.close());
+    const trip = await createStartedTrip(server);
+    const token = await registerPushToken(trip.guardian);
+    const { socket } = await connectSocket(trip.driver);
+    const lockingClient = await lockNotificationsTable();
+    const { request, body } = await openCheckInRequest(trip);
+    request.end(body);
+    await waitForBlockedEventWrite();
+    await once(request.destroy(), 'error');
+
+    const exit = server.close();
+    await waitUntil(() => socket.disconnected);
+    await lockingClient.end();
+    await exit;
+    await server.start();
+
+    assert.equal((await waitForPush(token)).title, 'Maya is on board');
   });
 
   test('stores the latest position for the next process', async (testContext) => {
