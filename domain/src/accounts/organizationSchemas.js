@@ -3,6 +3,7 @@ import {
   createRequiredTextSchema,
   DISTANCE_UNITS,
   emailSchema,
+  generatedIdSchema,
   idSchema,
   isValidTimeZone,
   LINKED_ROLES,
@@ -34,7 +35,7 @@ export const organizationSchema = z.object({
 export const staffRoleSchema = z.object({ role: z.enum(STAFF_ROLES, 'Choose a role') });
 
 export const invitationSchema = staffRoleSchema.extend({
-  id: idSchema.optional(),
+  id: generatedIdSchema,
   email: emailSchema,
   driverId: idSchema.nullish(),
 });
@@ -44,7 +45,7 @@ export const invitationAcceptanceSchema = z.object({
 });
 
 export const linkRequestSchema = z.object({
-  id: idSchema.optional(),
+  id: generatedIdSchema,
   inviteCode: createCodeSchema(/^[A-Z0-9]{8}$/, 'Enter the 8-character code from your provider'),
   role: z.enum(LINKED_ROLES, 'Choose guardian or rider'),
   riderName: createRequiredTextSchema("Rider's name"),
@@ -59,7 +60,7 @@ export const linkApprovalSchema = z.object({
 });
 
 export const guardianLinkSchema = z.object({
-  id: idSchema.optional(),
+  id: generatedIdSchema,
   riderId: idSchema,
   guardianUserId: idSchema,
 });

@@ -41,6 +41,18 @@ export function createOptionalTextSchema(label, maxLength) {
     .nullish();
 }
 
+/** Text that is stored as '' when it is empty or null. */
+export function createClearableTextSchema(label, maxLength) {
+  return createTextSchema(label, maxLength)
+    .nullable()
+    .transform((text) => text ?? '');
+}
+
+/** Parses both null and an absent key to `defaultValue`. */
+export function createDefaultedSchema(schema, defaultValue) {
+  return schema.nullish().transform((value) => value ?? defaultValue);
+}
+
 /** An integer, given as a number or as the digits of a text input. */
 export function createIntegerSchema(label, min, max) {
   const message = `${label} must be a whole number from ${min} to ${max}`;
@@ -52,12 +64,18 @@ export function createIntegerSchema(label, min, max) {
 
 export const idSchema = z.guid('Expected a UUID').toLowerCase();
 
+/** The optional id that a client generates for a new resource. */
+export const generatedIdSchema = createDefaultedSchema(idSchema, undefined);
+
 export const dateSchema = z.iso.date('Choose a valid date').refine(hasSupportedYear, YEAR_MESSAGE);
 
 export const localTimeSchema = z.iso.time({ precision: -1, error: 'Enter a time such as 07:30' });
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Choose a valid date and time' })
+export const instantSchema = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+    'Choose a valid date and time',
+  )
   .refine(hasSupportedYear, YEAR_MESSAGE)
   .transform((text) => toInstant(text));
 
@@ -83,8 +101,8 @@ export const longitudeSchema = createCoordinateSchema('Longitude', 180);
 export const placeSchema = z
   .object(
     {
-      label: createTextSchema('Place name').default(''),
-      address: createTextSchema('Address', LIMITS.addressLength).default(''),
+      label: createClearableTextSchema('Place name').default(''),
+      address: createClearableTextSchema('Address', LIMITS.addressLength).default(''),
       lat: latitudeSchema.nullable().default(null),
       lng: longitudeSchema.nullable().default(null),
     },

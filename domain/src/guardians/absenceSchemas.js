@@ -1,3 +1,3 @@
-import { createDateRangeSchema, idSchema } from '../common/index.js';
+import { createDateRangeSchema, generatedIdSchema } from '../common/index.js';
 
-export const absenceInputSchema = createDateRangeSchema({ id: idSchema.optional() });
+export const absenceInputSchema = createDateRangeSchema({ id: generatedIdSchema });

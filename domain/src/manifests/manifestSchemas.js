@@ -4,6 +4,7 @@ import {
   createIntegerSchema,
   createOptionalTextSchema,
   dateSchema,
+  generatedIdSchema,
   idSchema,
   instantSchema,
   LIMITS,
@@ -26,15 +27,15 @@ export const eventNoteSchema = createOptionalTextSchema('Note', LIMITS.eventNote
 /** The fields that manifests and schedules share. `timeFields` says when a stop takes place. */
 export function createPlanSchema(timeFields) {
   const stopSchema = z.object({
-    id: idSchema.optional(),
+    id: generatedIdSchema,
     riderId: idSchema.nullable().default(null),
     type: z.enum(STOP_TYPES),
     place: placeSchema,
-    escortCount: escortCountSchema.optional(),
+    escortCount: escortCountSchema.nullish(),
     ...timeFields,
   });
   return z.object({
-    id: idSchema.optional(),
+    id: generatedIdSchema,
     name: createOptionalTextSchema('Name').default(null),
     kind: z.enum(MANIFEST_KINDS),
     driverId: idSchema.nullable().default(null),
@@ -49,8 +50,8 @@ export function createPlanSchema(timeFields) {
     riderIds: z
       .array(idSchema)
       .max(LIMITS.stopsPerManifest, `A group can list at most ${LIMITS.stopsPerManifest} riders`)
-      .transform(listDistinct)
-      .default([]),
+      .nullish()
+      .transform((riderIds) => listDistinct(riderIds ?? [])),
   });
 }
 

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema, LIMITS, PUSH_PLATFORMS } from '../common/index.js';
+import {
+  createRequiredTextSchema,
+  generatedIdSchema,
+  idSchema,
+  LIMITS,
+  PUSH_PLATFORMS,
+} from '../common/index.js';
 import {
   APPROACH_THRESHOLD_OPTIONS,
   DISPATCH_MUTABLE_KINDS,
@@ -30,6 +36,6 @@ export const pushTokenSchema = z.object({
 });
 
 export const announcementSchema = z.object({
-  id: idSchema.optional(),
+  id: generatedIdSchema,
   message: createRequiredTextSchema('Message', LIMITS.announcementLength),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createClearableTextSchema,
   createIntegerSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -17,7 +18,7 @@ import { escortCountSchema } from '../manifests/index.js';
 
 export const vehicleSchema = z.object({
   label: createRequiredTextSchema('Name'),
-  plate: createTextSchema('Plate').optional(),
+  plate: createClearableTextSchema('Plate').optional(),
   capacity: createIntegerSchema('Capacity', 1, LIMITS.vehicleCapacity),
   wheelchairSlots: createIntegerSchema('Wheelchair slots', 0, LIMITS.vehicleCapacity).optional(),
   active: z.boolean().optional(),
@@ -25,7 +26,7 @@ export const vehicleSchema = z.object({
 
 export const driverSchema = z.object({
   name: createRequiredTextSchema('Name'),
-  licenseNo: createTextSchema('License number').optional(),
+  licenseNo: createClearableTextSchema('License number').optional(),
   active: z.boolean().optional(),
 });
 
@@ -35,7 +36,7 @@ export const clientSchema = z.object({
     .transform((text) => text || null)
     .pipe(emailSchema.nullable())
     .nullish(),
-  notes: createTextSchema('Notes', LIMITS.notesLength).optional(),
+  notes: createClearableTextSchema('Notes', LIMITS.notesLength).optional(),
 });
 
 export const riderSchema = z.object({

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import {
   createDateRangeSchema,
+  createDefaultedSchema,
   createIntegerSchema,
   dateSchema,
+  generatedIdSchema,
   getDaysBetween,
-  idSchema,
   LIMITS,
   listDistinct,
   localTimeSchema,
@@ -17,17 +18,14 @@ const weekdaysSchema = z
   .transform((weekdays) => listDistinct(weekdays).sort());
 
 const conflictFields = {
-  excludedDates: z
-    .array(dateSchema)
-    .max(2 * LIMITS.scheduleDays)
-    .default([]),
-  conflictPolicy: z.enum(['reject', 'draft']).default('reject'),
+  excludedDates: createDefaultedSchema(z.array(dateSchema).max(2 * LIMITS.scheduleDays), []),
+  conflictPolicy: createDefaultedSchema(z.enum(['reject', 'draft']), 'reject'),
 };
 
 const scheduleFields = {
   ...createPlanSchema({
     localTime: localTimeSchema,
-    dayOffset: createIntegerSchema('Day offset', 0, 6).default(0),
+    dayOffset: createDefaultedSchema(createIntegerSchema('Day offset', 0, 6), 0),
     weekdays: weekdaysSchema.nullable().default(null),
   }).shape,
   ...conflictFields,
@@ -39,7 +37,7 @@ export const scheduleInputSchema = createDateRangeSchema(scheduleFields);
 export const scheduleUpdateSchema = createDateRangeSchema({
   ...scheduleFields,
   version: versionSchema,
-  effectiveDate: dateSchema.optional(),
+  effectiveDate: dateSchema.nullish(),
 });
 
 /** `excludedDates` are added to the schedule's own. */
@@ -52,7 +50,7 @@ export const scheduleEndDateSchema = z.object({
 /** Closes `date`, or every date from `date` through `endDate`. */
 export const closureInputSchema = z
   .object({
-    id: idSchema.optional(),
+    id: generatedIdSchema,
     date: dateSchema,
     endDate: dateSchema.optional(),
     note: eventNoteSchema,

@@ -1,6 +1,6 @@
 import {
   ADMIN_ROLES,
-  idSchema,
+  generatedIdSchema,
   invitationAcceptanceSchema,
   invitationSchema,
   listQuerySchema,
@@ -26,7 +26,7 @@ import { changeStaffRole, deleteMembership, listMembers } from './memberships.js
 import { createOrganization, rotateInviteCode, updateOrganization } from './saveOrganization.js';
 import { redeemReceipt } from './subscription.js';
 
-const creationSchema = organizationSchema.extend({ id: idSchema.optional() });
+const creationSchema = organizationSchema.extend({ id: generatedIdSchema });
 const updateSchema = organizationSchema.partial();
 const memberQuerySchema = listQuerySchema.extend({ role: z.enum(ROLES).optional() });
 

@@ -1,7 +1,7 @@
 import {
   addressChangeDecisionSchema,
   DISPATCH_ROLES,
-  idSchema,
+  generatedIdSchema,
   listQuerySchema,
 } from '@ridebell/domain';
 import { requireRole } from '../access/middleware.js';
@@ -25,7 +25,7 @@ export function createRecordRouter(context) {
   for (const recordType of RECORD_TYPES) {
     const { name, schema, querySchema = listQuerySchema } = recordType;
     const listPath = `${PATH}/${name}s`;
-    const creationSchema = schema.extend({ id: idSchema.optional() });
+    const creationSchema = schema.extend({ id: generatedIdSchema });
     const updateSchema = schema.partial();
 
     router.get(listPath, requireDispatch, async ({ params, query }, response) => {
