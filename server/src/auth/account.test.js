@@ -15,7 +15,7 @@ import {
   listTablesContaining,
   postWithoutSession,
 } from '../../test/accountSupport.js';
-import { setUpTestServer } from '../../test/testServer.js';
+import { setUpTestServer, TODAY } from '../../test/testServer.js';
 
 const server = setUpTestServer();
 
@@ -138,4 +138,14 @@ test("deleting an organization's only member closes it to link requests", async 
     403,
     'provider_not_subscribed',
   );
+});
+
+test("deleting an account removes the user's name from the alerts of an absence", async () => {
+  const { guardian, admin, riders } = await createTripScenario(server);
+  await guardian.api.post(`/riders/${riders[0].id}/absences`, { startDate: TODAY, endDate: TODAY });
+
+  await guardian.api.delete('/me');
+
+  const [alert] = await listAlerts(admin, 'cancel_stop');
+  assert.match(alert.body, /^A deleted user marked Maya Chen as not riding/);
 });

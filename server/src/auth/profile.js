@@ -3,14 +3,18 @@ import { notifications } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
 import { serializeUser, updateUser } from './users.js';
 
-/** Replaces the user's name in the stored alerts that say an action was done "by" them. */
+/** Renames the author of stored alerts. An event's alert says "by" the name, and others start with it. */
 export async function replaceNameInAlerts(database, { id, displayName }, newName) {
   if (!displayName || displayName === newName) return;
+  const { body } = notifications;
+  const renamedBody = sql`case
+    when ${notifications.eventId} is null and starts_with(${body}, ${displayName})
+      then overlay(${body} placing ${newName} from 1 for char_length(${displayName}))
+    else replace(${body}, ${` by ${displayName}`}, ${` by ${newName}`})
+  end`;
   await database
     .update(notifications)
-    .set({
-      body: sql`replace(${notifications.body}, ${` by ${displayName}`}, ${` by ${newName}`})`,
-    })
+    .set({ body: renamedBody })
     .where(eq(notifications.namedUserId, id));
 }
 
