@@ -14,8 +14,8 @@ export async function loadSnapshot(database, manifestId) {
 }
 
 /**
- * Returns how a user may see a manifest, as `{ role, isDispatch, isDriver, isStaff, riderIds }`,
- * or null if they may not. REST and sockets both decide with this function.
+ * Returns how a user may see a manifest, as `{ role, linkedRole, isDispatch, isDriver, isStaff,
+ * riderIds }`, or null if they may not. REST and sockets both decide with this function.
  */
 export function findViewer({ manifest, audience }, userId) {
   const members = audience.membersByUserId.get(userId);
@@ -31,6 +31,7 @@ export function findViewer({ manifest, audience }, userId) {
   if (!primaryMember) return null;
   return {
     role: primaryMember.role,
+    linkedRole: linkedMembers[0]?.role,
     isDispatch: Boolean(dispatchMember),
     isDriver: Boolean(driverMember),
     isStaff: Boolean(dispatchMember ?? driverMember),

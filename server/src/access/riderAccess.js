@@ -29,7 +29,8 @@ export async function listLinkedRiders(database, userId) {
   }));
 }
 
-async function findDispatchedRider(database, userId, riderId) {
+/** Returns the actor, with its `rider`, if `user` is dispatch of the rider's organization. */
+export async function findRiderDispatcher(database, user, riderId) {
   const [row] = await database
     .select({ rider: riders, organization: organizations, role: memberships.role })
     .from(riders)
@@ -39,12 +40,12 @@ async function findDispatchedRider(database, userId, riderId) {
       and(
         eq(riders.id, riderId),
         isNull(riders.deletedAt),
-        eq(memberships.userId, userId),
+        eq(memberships.userId, user.id),
         eq(memberships.status, 'active'),
         inArray(memberships.role, DISPATCH_ROLES),
       ),
     );
-  return row;
+  return row && { ...row, user };
 }
 
 /** Returns the actor, with its `rider`, for a request that a linked user or dispatch may make. */
@@ -53,7 +54,7 @@ export async function authorizeRider(database, user, riderId) {
     ({ rider }) => rider.id === riderId,
   );
   if (link && canServeLinkedUsers(link.organization)) return { ...link, user };
-  const dispatchedRider = await findDispatchedRider(database, user.id, riderId);
-  if (link && !dispatchedRider) throw createServiceUnavailableError();
-  return { ...requireResource(dispatchedRider, 'rider'), user };
+  const dispatcher = await findRiderDispatcher(database, user, riderId);
+  if (link && !dispatcher) throw createServiceUnavailableError();
+  return requireResource(dispatcher, 'rider');
 }

@@ -9,7 +9,7 @@ import {
 } from '@ridebell/domain';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { loadAudience } from '../access/audience.js';
-import { authorizeRider } from '../access/riderAccess.js';
+import { authorizeRider, findRiderDispatcher } from '../access/riderAccess.js';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
 import { absences, manifests } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
@@ -143,7 +143,10 @@ function assertSeatsAreFree(changes, rider) {
 /** Removes an absence, and restores the rides that it cancelled on unstarted manifests. */
 export async function deleteAbsence(context, user, absenceId) {
   const absence = requireResource(await findAbsence(context.database, absenceId), 'absence');
-  const actor = await authorizeRider(context.database, user, absence.riderId);
+  // Dispatch may remove more absences than a linked user, so a user who is both acts as dispatch.
+  const actor =
+    (await findRiderDispatcher(context.database, user, absence.riderId)) ??
+    (await authorizeRider(context.database, user, absence.riderId));
   if (!canRemoveAbsence(absence, actor.role)) {
     throw new HttpError(
       403,

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createTripScenario, listAlerts, sendEvent } from '@ridebell/dev/fixtures/index.js';
+import {
+  addStaffMember,
+  createTripScenario,
+  listAlerts,
+  sendEvent,
+} from '@ridebell/dev/fixtures/index.js';
 import { setUpTestServer, TODAY } from '../../test/testServer.js';
 import {
   addReturnSchedule,
@@ -192,4 +197,14 @@ test('an absence that cancels the last open ride completes a started manifest', 
   await addAbsence(trip.guardian, trip.riders[0]);
 
   assert.equal((await fetchManifest(trip)).status, 'completed');
+});
+
+test("a dispatcher who is the rider's guardian can remove an absence that dispatch entered", async () => {
+  const trip = await createTripScenario(server);
+  await addStaffMember(trip.provider, 'dispatcher', { account: trip.guardian });
+  const absence = await addAbsence(trip.admin, trip.riders[0]);
+
+  await deleteAbsence(trip.guardian, absence);
+
+  assert.deepEqual(await listCancelledDates(trip), []);
 });

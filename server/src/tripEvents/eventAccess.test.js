@@ -9,6 +9,7 @@ import {
   findStop,
   sendEvent,
 } from '@ridebell/dev/fixtures/index.js';
+import { findUndoableCancellation } from '@ridebell/domain';
 import { setUpTestServer } from '../../test/testServer.js';
 import { createStartedTrip, listEventLog, sendStopEvent, sendUndo } from '../../test/tripRuns.js';
 
@@ -65,6 +66,24 @@ test("a driver cancels their own child's stop before Start as a guardian", async
 
   const [event] = await listEventLog(admin, manifest);
   assert.deepEqual([event.status, event.byRole], ['applied', 'guardian']);
+});
+
+test("a dispatcher cancels their own child's stop as a guardian", async () => {
+  const { provider, admin, riders, pickup } = await createTripScenario(server);
+  await addGuardian(provider, [riders[0]], { account: admin });
+
+  const cancellation = await sendStopEvent(admin, 'cancel_stop', pickup);
+
+  const [{ cancelledTrip }] = (await admin.api.get('/me/riders')).items;
+  assert.equal(findUndoableCancellation(cancelledTrip, 'guardian')?.id, cancellation.id);
+});
+
+test("a dispatcher can restore their own child's stop after Start", async () => {
+  const { provider, admin, riders, pickup } = await createStartedTrip(server);
+  await addGuardian(provider, [riders[0]], { account: admin });
+  const cancellation = await sendStopEvent(admin, 'cancel_stop', pickup);
+
+  assert.equal((await sendUndo(admin, cancellation)).status, 'applied');
 });
 
 for (const role of ['guardian', 'rider']) {

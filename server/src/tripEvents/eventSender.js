@@ -25,13 +25,22 @@ function isOwnRideEvent(manifest, viewer, event) {
 }
 
 /**
+ * Whether `events` about a staff member's own riders count as those of a linked user. Dispatch's
+ * undo stays dispatch's, because a linked user may undo less.
+ */
+function isActingAsLinkedUser(manifest, viewer, events) {
+  if (viewer.isDispatch) return events.every((event) => event.kind === 'cancel_stop');
+  return isUnstartedManifest(manifest);
+}
+
+/**
  * Returns in what capacity a user sends events, as `{ role, isStaff, isDispatch, replacedAt,
  * viewer }`. A former driver has a `replacedAt` if they were reassigned, and may have no `viewer`.
  */
 export function requireSender(snapshot, userId, events) {
   const { manifest } = requireResource(snapshot, 'trip');
   const viewer = findViewer(snapshot, userId);
-  // A driver, or a former one, can also be the guardian of a rider on the manifest.
+  // Staff, and a former driver, can also be the guardian of a rider on the manifest.
   const concernsOwnRiders =
     viewer && events.every((event) => isOwnRideEvent(manifest, viewer, event));
 
@@ -40,9 +49,9 @@ export function requireSender(snapshot, userId, events) {
     const { replacedAt } = formerDriver;
     return { role: 'driver', isStaff: true, isDispatch: false, replacedAt, viewer };
   }
-  const { role, isStaff, isDispatch } = requireViewer(snapshot, userId);
-  if (role === 'driver' && concernsOwnRiders && isUnstartedManifest(manifest)) {
-    return { role: 'guardian', isStaff: false, isDispatch: false, replacedAt: null, viewer };
+  const { role, linkedRole, isStaff, isDispatch } = requireViewer(snapshot, userId);
+  if (concernsOwnRiders && isActingAsLinkedUser(manifest, viewer, events)) {
+    return { role: linkedRole, isStaff: false, isDispatch: false, replacedAt: null, viewer };
   }
   return { role, isStaff, isDispatch, replacedAt: null, viewer };
 }
