@@ -8,8 +8,15 @@ async function evictUnusedCacheEntries({ realtime, positionStore }) {
   positionStore.evictUnusedTracks();
 }
 
+// Another process's message about a changed manifest is lost if that process ends right after its
+// commit, or while the socket adapter reconnects.
+function evictOutdatedSnapshots({ realtime }) {
+  return realtime.snapshotCache.evictOutdatedEntries();
+}
+
 // Each job is safe to run in several processes at once.
 const JOBS = [
+  { runJob: evictOutdatedSnapshots, intervalMs: 5 * SECOND_MS },
   { runJob: sendOverdueAlerts, intervalMs: 15 * SECOND_MS },
   { runJob: disconnectEndedSessions, intervalMs: MINUTE_MS },
   { runJob: evictUnusedCacheEntries, intervalMs: 2 * MINUTE_MS },

@@ -1,5 +1,7 @@
 import { listManifestRiderIds } from '@ridebell/domain';
 import { loadSnapshot } from '../access/manifestAccess.js';
+import { isAnyOf } from '../db/queryHelpers.js';
+import { manifests } from '../db/schema/index.js';
 
 function listDependencyIds({ manifest, audience }) {
   return [
@@ -65,6 +67,17 @@ export function createSnapshotCache(database) {
 
     invalidateAll() {
       entries.clear();
+    },
+
+    /** Drops the entries whose manifest has a newer revision in the database. */
+    async evictOutdatedEntries() {
+      const rows = await database
+        .select({ id: manifests.id, revision: manifests.revision })
+        .from(manifests)
+        .where(isAnyOf(manifests.id, [...entries.keys()]));
+      for (const { id, revision } of rows) {
+        if (entries.get(id)?.manifest?.revision < revision) entries.delete(id);
+      }
     },
 
     /** Drops the entries that were not read since the previous call. */

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { createTripScenario, listAlerts, sendEvent } from '@ridebell/dev/fixtures/index.js';
 import { eq } from 'drizzle-orm';
 import { setUpTestServer } from '../../test/testServer.js';
+import { buildPosition, postPositions } from '../../test/tripRuns.js';
 import { drivers, guardianLinks, manifests, organizations } from '../db/schema/index.js';
 
 const server = setUpTestServer();
@@ -67,6 +68,16 @@ test('an event keeps a revision that is newer than the cached manifest', async (
   const { manifest } = await sendCheckIn(trip);
 
   assert.equal(manifest.name, 'Route 5 AM');
+});
+
+test('the jobs end location sharing for a manifest whose completion was not published', async () => {
+  const { driver, manifest, pickup } = await createCachedTrip();
+  await updateRow(manifests, manifest.id, { status: 'completed', revision: manifest.revision + 1 });
+
+  await server.runJobs();
+
+  const { body } = await postPositions(driver, [buildPosition(server, pickup, 12)]);
+  assert.equal(body.code, 'position_sharing_ended');
 });
 
 test('each of several concurrent sends of an invalid event is rejected', async () => {
