@@ -57,7 +57,7 @@ async function listAbsenceChanges(transaction, actor, absence, canCancel) {
   return (await syncAbsences(transaction, actor, edits, canCancel)).filter(isEffectiveChange);
 }
 
-/** Lists `{ date, driverId }` for each published ride that `changes` cancel or restore. */
+/** Lists `{ date, driverId, manifestId }` for each published ride that `changes` cancel or restore. */
 function listChangedRides(changes, timeZone) {
   return changes
     .filter(({ after }) => after.isPublished)
@@ -67,6 +67,7 @@ function listChangedRides(changes, timeZone) {
         .map((stop) => ({
           date: getLocalDate(stop.scheduledAt, timeZone),
           driverId: after.driverId,
+          manifestId: after.id,
         })),
     );
 }
@@ -82,9 +83,11 @@ async function commitAbsenceChanges(transaction, actor, { absence, changes, kind
   const subjects = { riderIds: [rider.id], driverIds };
   const audience = await loadAudience(transaction.database, organization.id, subjects);
   const recipients = listRecipients(audience, { ...subjects, includesDispatch: true });
+  const manifestIds = rides.map((ride) => ride.manifestId);
+  const alert = { ...message, kind, manifestIds, orgId: organization.id };
   await storeAlerts(
     transaction,
-    recipients.map((recipient) => ({ ...message, kind, recipient, orgId: organization.id })),
+    recipients.map((recipient) => ({ ...alert, recipient })),
   );
 }
 

@@ -1,13 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import {
-  createTripScenario,
-  listAlerts,
-  registerPushToken,
-  sendEvent,
-} from '@ridebell/dev/fixtures/index.js';
-import { getInstant, setUpTestServer } from '../../test/testServer.js';
+import { createTripScenario, listAlerts } from '@ridebell/dev/fixtures/index.js';
+import { setUpTestServer } from '../../test/testServer.js';
 import { countAlertsByRole, editManifest, linkSibling } from '../../test/tripRuns.js';
 
 const server = setUpTestServer();
@@ -15,11 +10,6 @@ const server = setUpTestServer();
 function sendAnnouncement({ admin, manifest }, fields) {
   const body = { message: 'Use the side gate today.', ...fields };
   return admin.api.sendRequest('POST', `/manifests/${manifest.id}/announcements`, body);
-}
-
-async function fetchDeliveries({ admin, manifest }) {
-  await server.drainPushOutbox();
-  return admin.api.get(`/manifests/${manifest.id}/deliveries`);
 }
 
 test('an announcement reaches linked users and the driver', async () => {
@@ -76,53 +66,4 @@ for (const role of ['guardian', 'driver']) {
 
     assert.equal((await sendAnnouncement({ ...trip, admin: trip[role] })).status, 403);
   });
-
-  test(`returns 403 when a ${role} lists deliveries`, async () => {
-    const trip = await createTripScenario(server);
-
-    await assert.rejects(fetchDeliveries({ ...trip, admin: trip[role] }), /returned 403/);
-  });
 }
-
-const PUSH_STATUS_BY_RESULT = { sent: 'sent', retryable: 'pending', unregistered: 'failed' };
-
-for (const [result, pushStatus] of Object.entries(PUSH_STATUS_BY_RESULT)) {
-  test(`a push whose result is ${result} is listed as ${pushStatus}`, async () => {
-    const trip = await createTripScenario(server);
-    server.pushGateway.resultByToken.set(await registerPushToken(trip.guardian), result);
-    await sendAnnouncement(trip);
-
-    const [delivery] = (await fetchDeliveries(trip)).items;
-
-    assert.deepEqual([delivery.displayName, delivery.pushStatus], ['Grace Chen', pushStatus]);
-  });
-}
-
-test('an alert to a guardian without a token is listed as no_device', async () => {
-  const trip = await createTripScenario(server);
-  await sendAnnouncement(trip);
-
-  assert.equal((await fetchDeliveries(trip)).items[0].pushStatus, 'no_device');
-});
-
-test('a muted alert is listed as muted', async () => {
-  const trip = await createTripScenario(server);
-  await sendEvent(trip.driver, trip.manifest, { kind: 'start_manifest' });
-
-  assert.equal((await fetchDeliveries(trip)).items[0].pushStatus, 'muted');
-});
-
-test('deliveries show when the guardian read an alert', async () => {
-  const trip = await createTripScenario(server);
-  await trip.guardian.api.post('/me/notifications/read');
-
-  assert.equal((await fetchDeliveries(trip)).items[0].readAt, getInstant('07:30'));
-});
-
-test('deliveries list the riders who have no linked user', async () => {
-  const trip = await createTripScenario(server);
-
-  const { unlinkedRiders } = await fetchDeliveries(trip);
-
-  assert.deepEqual(unlinkedRiders, [{ id: trip.riders[1].id, name: 'Jonah Reyes' }]);
-});

@@ -1,20 +1,18 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { notifications, pushTokens } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
 import { requireResource } from '../http/errors.js';
-import { definePagination } from '../http/pagination.js';
 import { TEST_MESSAGE } from './messages/noticeMessages.js';
-import { serializeNotification } from './serializeNotification.js';
+import {
+  fetchNotificationPage,
+  isAboutManifest,
+  NOTIFICATION_COLUMNS,
+  serializeNotification,
+} from './notificationQueries.js';
 import { storeAlerts } from './storeAlerts.js';
 
 // The badge shows no exact count this high, and counting further takes longer as alerts accumulate.
 const MAX_UNREAD_COUNT = 1000;
-
-export const fetchNotificationPage = definePagination(
-  [{ column: notifications.sequence, schema: z.int(), getValue: (row) => row.sequence }],
-  { isDescending: true },
-);
 
 function isUnreadFor(userId) {
   return and(eq(notifications.userId, userId), isNull(notifications.readAt));
@@ -27,8 +25,8 @@ function countUnread(database, userId) {
 
 export async function listNotifications({ database }, userId, { manifestId, ...pageQuery }) {
   const { items, nextCursor } = await fetchNotificationPage(
-    database.select().from(notifications),
-    and(eq(notifications.userId, userId), manifestId && eq(notifications.manifestId, manifestId)),
+    database.select(NOTIFICATION_COLUMNS).from(notifications),
+    and(eq(notifications.userId, userId), manifestId && isAboutManifest(manifestId)),
     pageQuery,
   );
   const unreadCount = await countUnread(database, userId);

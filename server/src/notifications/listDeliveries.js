@@ -1,8 +1,12 @@
 import { indexById, listDistinct } from '@ridebell/domain';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { notifications, users } from '../db/schema/index.js';
-import { fetchNotificationPage } from './inbox.js';
-import { serializeNotification } from './serializeNotification.js';
+import {
+  fetchNotificationPage,
+  isAboutManifest,
+  NOTIFICATION_COLUMNS,
+  serializeNotification,
+} from './notificationQueries.js';
 
 function getPushStatus({ pushSentAt, pushFailedAt, pushSkipReason, isQueued }) {
   if (pushSentAt) return 'sent';
@@ -23,16 +27,16 @@ export async function listDeliveries({ database }, snapshot, pageQuery) {
   const { items, nextCursor } = await fetchNotificationPage(
     database
       .select({
-        ...getTableColumns(notifications),
+        ...NOTIFICATION_COLUMNS,
+        pushSkipReason: notifications.pushSkipReason,
+        pushSentAt: notifications.pushSentAt,
+        pushFailedAt: notifications.pushFailedAt,
         displayName: users.displayName,
         isQueued: sql`exists (select from push_outbox where notification_id = ${notifications.id})`,
       })
       .from(notifications)
       .innerJoin(users, eq(users.id, notifications.userId)),
-    and(
-      eq(notifications.manifestId, snapshot.manifest.id),
-      eq(notifications.recipientType, 'linked'),
-    ),
+    and(isAboutManifest(snapshot.manifest.id), eq(notifications.recipientType, 'linked')),
     pageQuery,
   );
   return {

@@ -5,8 +5,8 @@ import { defineBatchedLookup } from '../db/queryHelpers.js';
 import { notifications, riders } from '../db/schema/index.js';
 import { defineInsertWrite, executeWrites } from '../db/writes.js';
 import { createPushWrite } from './delivery/pushOutbox.js';
+import { serializeNotification } from './notificationQueries.js';
 import { getPushExpiry, isProximityAlert, listPushSkipReasons } from './pushPolicy.js';
-import { serializeNotification } from './serializeNotification.js';
 
 const createNotificationWrite = defineInsertWrite(notifications);
 
@@ -29,6 +29,9 @@ async function loadProximityRiders(database, alerts) {
 
 function createNotification(alert, pushSkipReason, now) {
   const { kind, title, body, namedUserId, recipient, manifest, event, orgId } = alert;
+  const otherManifestIds = listDistinct(alert.manifestIds ?? []).filter(
+    (id) => id !== manifest?.id,
+  );
   return {
     id: randomUUID(),
     userId: recipient.userId,
@@ -36,6 +39,7 @@ function createNotification(alert, pushSkipReason, now) {
     riderIds: recipient.riderIds,
     orgId: manifest?.orgId ?? orgId ?? null,
     manifestId: manifest?.id ?? null,
+    otherManifestIds: otherManifestIds.length > 0 ? otherManifestIds : null,
     eventId: event?.id ?? null,
     namedUserId,
     kind,
@@ -64,7 +68,8 @@ function createSocketAlert(row, policySkipReason) {
 /**
  * Returns the `notifications` for alerts, the `writes` that store them with their pushes, and
  * `publish()`, which sends them once those writes are committed. An alert is `{ kind, title, body,
- * recipient, manifest?, orgId?, stop?, event?, isMinor?, namedUserId? }`.
+ * recipient, manifest?, manifestIds?, orgId?, stop?, event?, isMinor?, namedUserId? }`, where
+ * `manifestIds` lists all manifests of an alert that covers several.
  */
 export async function prepareAlerts({ database, now, pushGateway, pushWorker, realtime }, alerts) {
   const skipReasons = listPushSkipReasons(alerts, await loadProximityRiders(database, alerts), now);

@@ -13,6 +13,8 @@ export const notifications = pgTable(
     recipientType: text(),
     orgId: uuid(),
     manifestId: uuid(),
+    // The manifests besides `manifestId` that it is about, or null.
+    otherManifestIds: uuid().array(),
     eventId: uuid(),
     riderIds: uuid().array().notNull(),
     // The user whom `body` names, so that deleting their account can remove the name.
@@ -30,6 +32,9 @@ export const notifications = pgTable(
   (table) => [
     index().on(table.userId, table.sequence),
     index().on(table.manifestId, table.sequence),
+    index('notifications_other_manifests_index')
+      .using('gin', table.otherManifestIds)
+      .where(isNotNull(table.otherManifestIds)),
     index().on(table.namedUserId).where(isNotNull(table.namedUserId)),
     index('notifications_unread_index').on(table.userId).where(isNull(table.readAt)),
   ],

@@ -30,6 +30,7 @@ export function listCancellationAlerts({ audience, now }, cancellations) {
       kind: 'cancel_manifest',
       recipient: { ...recipient, riderIds },
       manifest,
+      manifestIds: trips.map((trip) => trip.manifest.id),
       event,
     };
   });

@@ -61,6 +61,7 @@ export async function listTripChangeAlerts(audience, changes) {
         kind: 'trip_changed',
         recipient,
         manifest: manifestById.get(phrases[0].manifestId),
+        manifestIds: phrases.map((phrase) => phrase.manifestId),
         isMinor: phrases.every((phrase) => phrase.isMinor),
       };
     },

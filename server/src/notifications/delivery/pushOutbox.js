@@ -3,6 +3,7 @@ import { and, eq, exists, sql } from 'drizzle-orm';
 import { defineReplannedQuery, isAnyOf } from '../../db/queryHelpers.js';
 import { notifications, pushOutbox, pushTokens } from '../../db/schema/index.js';
 import { defineWrite } from '../../db/writes.js';
+import { NOTIFICATION_COLUMNS } from '../notificationQueries.js';
 
 // After a crash, a claimed push is sent again when its lease ends.
 const LEASE_MS = 10 * SECOND_MS;
@@ -57,7 +58,7 @@ const leaseDuePushes = defineReplannedQuery((database) =>
       platform: sql`(select platform from push_tokens where token = push_outbox.token)`,
       attemptCount: pushOutbox.attemptCount,
       expiresAt: pushOutbox.expiresAt,
-      notification: notifications,
+      notification: NOTIFICATION_COLUMNS,
     }),
 );
 

@@ -1,0 +1,2 @@
+ALTER TABLE "notifications" ADD COLUMN "other_manifest_ids" uuid[];--> statement-breakpoint
+CREATE INDEX "notifications_other_manifests_index" ON "notifications" USING gin ("other_manifest_ids") WHERE "notifications"."other_manifest_ids" is not null;
