@@ -59,6 +59,11 @@ export function containsText(column, text) {
   return sql`${column} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
 }
 
+/** Like `containsText`, but ignores case and accents, and can't use an index. */
+export function matchesSearch(expression, search) {
+  return sql`strpos(lower(unaccent(${expression})), lower(unaccent(${search}))) > 0`;
+}
+
 /** Builds the relation `input` from the result of `serializeInput`, with `columns` under their keys. */
 export function buildInput(columns, rowsJson) {
   const definitions = Object.entries(columns).map(

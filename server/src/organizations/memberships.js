@@ -1,6 +1,6 @@
 import { createTextSchema, idSchema, LINKED_ROLES, STAFF_ROLES } from '@ridebell/domain';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import { containsText } from '../db/queryHelpers.js';
+import { matchesSearch } from '../db/queryHelpers.js';
 import {
   drivers,
   guardianLinks,
@@ -56,10 +56,7 @@ export function listMembers({ database }, orgId, query) {
     eq(memberships.orgId, orgId),
     eq(memberships.status, 'active'),
     inArray(memberships.role, query.role ? [query.role] : STAFF_ROLES),
-    containsText(
-      sql`lower(${users.displayName} || ' ' || ${users.email})`,
-      query.search.toLowerCase(),
-    ),
+    matchesSearch(sql`concat_ws(' ', ${users.displayName}, ${users.email})`, query.search),
   );
   return fetchMemberPage(selectMembers(database), condition, query);
 }

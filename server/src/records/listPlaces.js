@@ -1,6 +1,6 @@
 import { addDays, getLocalDate } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { containsText } from '../db/queryHelpers.js';
+import { matchesSearch } from '../db/queryHelpers.js';
 import { createSinglePage } from '../http/pagination.js';
 
 const GROUP_STOP_LOOKBACK_DAYS = 366;
@@ -11,7 +11,7 @@ export async function listPlaces({ database, clock }, organization, { search, li
     getLocalDate(clock.now(), organization.timeZone),
     -GROUP_STOP_LOOKBACK_DAYS,
   );
-  const searchedText = sql`lower(concat_ws(' ', place ->> 'label', place ->> 'address'))`;
+  const searchedText = sql`concat_ws(' ', place ->> 'label', place ->> 'address')`;
   // With a join in place of the array, PostgreSQL reads the stops of every manifest.
   const { rows } = await database.execute(sql`
     select place from (
@@ -23,7 +23,7 @@ export async function listPlaces({ database, clock }, organization, { search, li
           where org_id = ${organization.id} and kind = 'group' and date >= ${firstDate}
       ))
     ) as used_places
-    where place ->> 'lat' is not null and ${containsText(searchedText, search.toLowerCase())}
+    where place ->> 'lat' is not null and ${matchesSearch(searchedText, search)}
     group by place
     order by count(*) desc, place ->> 'address'
     limit ${limit}`);

@@ -1,7 +1,7 @@
 import { createTextSchema, hasCoordinates, isSamePlace, LIMITS } from '@ridebell/domain';
 import { and, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { containsText, isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf, matchesSearch } from '../db/queryHelpers.js';
 import { riders } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { createNotFoundError } from '../http/errors.js';
@@ -59,10 +59,7 @@ export async function listUnpinnedAddresses({ database }, organization, query) {
   ]);
   const { items, nextCursor } = await fetchPage(
     database.select().from(addresses),
-    containsText(
-      sql`lower(${addresses.label} || ' ' || ${addresses.address})`,
-      query.search.toLowerCase(),
-    ),
+    matchesSearch(sql`concat_ws(' ', ${addresses.label}, ${addresses.address})`, query.search),
     query,
   );
   return {

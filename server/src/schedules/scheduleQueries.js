@@ -2,7 +2,7 @@ import { dateSchema, DISPATCH_ROLES, idSchema, summarizeSchedule } from '@ridebe
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { authorizeOrganization } from '../access/organizationAccess.js';
 import { MANIFEST_DRIVER_COLUMNS, MANIFEST_VEHICLE_COLUMNS } from '../db/manifestQueries.js';
-import { containsText } from '../db/queryHelpers.js';
+import { matchesSearch } from '../db/queryHelpers.js';
 import { drivers, manifests, schedules, vehicles } from '../db/schema/index.js';
 import { requireResource } from '../http/errors.js';
 import { definePagination } from '../http/pagination.js';
@@ -54,11 +54,11 @@ export async function storeSchedule(database, { driver, vehicle, riders, ...fiel
 
 /** Returns a page of schedules without their stops, those that end latest first. */
 export async function listSchedules({ database }, orgId, query) {
-  const searchedText = sql`lower(concat_ws(' ', ${schedules.name}, ${drivers.name}, ${vehicles.label}))`;
+  const searchedText = sql`concat_ws(' ', ${schedules.name}, ${drivers.name}, ${vehicles.label})`;
   const condition = and(
     eq(schedules.orgId, orgId),
     isNull(schedules.deletedAt),
-    containsText(searchedText, query.search.toLowerCase()),
+    matchesSearch(searchedText, query.search),
   );
   const { items, nextCursor } = await fetchSchedulePage(
     selectSchedules(database),
