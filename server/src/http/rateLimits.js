@@ -54,6 +54,9 @@ function createRateLimit(database, name) {
   return {
     countAttempt,
 
+    /** Counts an attempt without a limit per IP address. */
+    countAccountAttempt: (account) => consumePoint(accountLimiter, account),
+
     /** Runs `attempt` and counts it only if it throws. Counting first also limits parallel attempts. */
     async limitFailures(caller, attempt) {
       await countAttempt(caller);
@@ -72,5 +75,6 @@ export function createRateLimits(database) {
     codeRequest: createRateLimit(database, 'code_request'),
     codeCheck: createRateLimit(database, 'code_check'),
     inviteCode: createRateLimit(database, 'invite_code'),
+    invitationEmail: createRateLimit(database, 'invitation_email'),
   };
 }

@@ -59,6 +59,8 @@ async function sendInvitation(
   { user, organization },
   { id, email, role, driverId = null },
 ) {
+  // An admin may invite a whole fleet's drivers at once, so only the recipient has a limit.
+  await context.rateLimits.invitationEmail.countAccountAttempt(email);
   const invitationCode = generateCode(INVITATION_CODE_LENGTH);
   await sendEmail(context, {
     to: email,

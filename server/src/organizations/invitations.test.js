@@ -42,6 +42,16 @@ async function listItems({ admin, path }, collection) {
   return (await admin.api.get(`${path}/${collection}`)).items;
 }
 
+test('returns 429 for the 11th invitation to one email, from any organization', async () => {
+  const email = generateEmail();
+  const provider = await createProvider(server);
+  await repeatRequest(10, () => postInvitation(provider, { email }));
+
+  const response = await postInvitation(await createProvider(server), { email });
+
+  assertRefusal(response, 429, 'rate_limited');
+});
+
 test('an invitation emails its code to the invitee', async () => {
   const { invitee, invitation } = await createInvitationScenario();
 
