@@ -19,8 +19,11 @@ const NUMBER = '(\\d+(?:[.,]\\d+)?)';
 const ANGLE = `([+-]?)${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)?`;
 // Each of the two coordinates has five groups: sign, degrees, minutes, seconds and hemisphere.
 const COORDINATE = `${ANGLE}(?: ([NSEW]))?`;
+const COORDINATE_PATTERN = new RegExp(`^${COORDINATE}$`);
 const PAIR_PATTERN = new RegExp(`^${COORDINATE}[ ,;/]+${COORDINATE}$`);
 const LEADING_HEMISPHERES_PATTERN = /^([NSEW]) (.+?)[ ,;]+([NSEW]) (.+)$/;
+// A spreadsheet writes a value close to 0 as '-5E-05'.
+const EXPONENT_NOTATION_PATTERN = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
 const SINGLE_DECIMAL_COMMA_PATTERN = /^[+-]?\d+,\d+$/;
 
 export function isMapUrl(text) {
@@ -33,7 +36,7 @@ function parseMapUrl(url) {
   return match ? { lat: Number(match[1]), lng: Number(match[2]) } : null;
 }
 
-function normalizePairText(text) {
+function normalizeDegreeText(text) {
   return text
     .toUpperCase()
     .replace(/[º˚]/g, '°')
@@ -56,13 +59,21 @@ function parseCoordinate([sign, degreesText, minutesText, secondsText, hemispher
 }
 
 function parsePair(text) {
-  const pairText = normalizePairText(text);
+  const pairText = normalizeDegreeText(text);
   const match = pairText.match(PAIR_PATTERN);
   if (!match || SINGLE_DECIMAL_COMMA_PATTERN.test(pairText)) return null;
   return {
     ...parseCoordinate(match.slice(1, 6), 'lat'),
     ...parseCoordinate(match.slice(6), 'lng'),
   };
+}
+
+/** Parses one coordinate on `axis`, 'lat' or 'lng', or returns NaN. It does not check the range. */
+export function parseDegrees(text, axis) {
+  const plainText = normalizePastedText(text);
+  if (EXPONENT_NOTATION_PATTERN.test(plainText)) return Number(plainText.replace(',', '.'));
+  const match = normalizeDegreeText(plainText).match(COORDINATE_PATTERN);
+  return match ? (parseCoordinate(match.slice(1), axis)[axis] ?? NaN) : NaN;
 }
 
 /**

@@ -1,12 +1,9 @@
-import { normalizePastedText, normalizeSearchText } from '@ridebell/domain';
+import { normalizeSearchText } from '@ridebell/domain';
 
 const PLACEHOLDER_PATTERN = /^(#?n\/a|na|nan|null|none|unknown|tbd|[-–—?]+)$/i;
 const WHEELCHAIR_YES_PATTERN =
   /^(y|yes|t|true|1|x|✓|✔|si|oui|ja|wc|w\/c|wav|((manual|power|electric) )?wheel ?chair)$/;
 const WHEELCHAIR_NO_PATTERN = /^(n|no|f|false|0|non|nein|amb|ambulatory|walker|cane)$/;
-const DEGREES_PATTERN = /^([+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?) ?°?$/i;
-const HEMISPHERE_DEGREES_PATTERN = /^(\d+(?:[.,]\d+)?) ?°? ?([NSEW])$/i;
-
 // Other countries have four-digit postal codes, which must not be padded.
 const ZIP_CODE_TIME_ZONE_PATTERN =
   /^(US\/|America\/(New_York|Detroit|Chicago|Denver|Phoenix|Los_Angeles|Puerto_Rico|St_Thomas))/;
@@ -43,17 +40,6 @@ export function parseWheelchairFlag(text) {
   const word = normalizeSearchText(removeZeroFraction(text));
   if (WHEELCHAIR_YES_PATTERN.test(word)) return true;
   return WHEELCHAIR_NO_PATTERN.test(word) ? false : null;
-}
-
-/** Parses decimal degrees, or returns NaN. `hemispheres` is 'NS' or 'EW', the positive one first. */
-export function parseDegrees(text, hemispheres) {
-  const plainText = normalizePastedText(text);
-  const [, digits, letter = hemispheres[0]] =
-    plainText.match(DEGREES_PATTERN) ?? plainText.match(HEMISPHERE_DEGREES_PATTERN) ?? [];
-  const hemisphere = letter.toUpperCase();
-  if (!digits || !hemispheres.includes(hemisphere)) return NaN;
-  const degrees = Number(digits.replace(',', '.'));
-  return hemisphere === hemispheres[0] ? degrees : -degrees;
 }
 
 /** Splits '42.33, -71.12', '42.33,-71.12' or '42,33; -71,12' into its values. */

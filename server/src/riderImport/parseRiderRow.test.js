@@ -61,6 +61,8 @@ test('reads a placeholder ID as no ID', () => {
 
 const PIN_CELLS_BY_NOTATION = {
   'hemisphere letters': { pickupLat: '42.3° N', pickupLng: '71.1° W' },
+  'minutes and seconds': { pickupLat: `42°18'0"N`, pickupLng: `71°6'0"W` },
+  exponents: { pickupLat: '4.23E+01', pickupLng: '-7,11e1' },
   'a typographic minus': { pickupLat: '42.3', pickupLng: '−71.1' },
   'one column': { pickupCoordinates: '42.3,-71.1' },
   'one column and decimal commas': { pickupCoordinates: '42,3; -71,1' },
@@ -86,6 +88,7 @@ const INVALID_ROWS = [
   ['a latitude alone', { pickupLat: '42.3' }, /latitude but no longitude/],
   ['a longitude alone', { dropoffLng: '-71.1' }, /Drop-off has a longitude but no latitude/],
   ['text as a latitude', { pickupLat: 'north', pickupLng: '-71.1' }, /"north" must be a number/],
+  ['a latitude with an E or W', { pickupLat: '42.3 W', pickupLng: '-71.1' }, /must be a number/],
   ['a latitude out of range', { pickupLat: '423', pickupLng: '-71.1' }, /from -90 to 90/],
   ['swapped Boston coordinates', { pickupLat: '-71.1', pickupLng: '42.3' }, /look swapped/],
   ['swapped Sydney coordinates', { pickupLat: '151.2', pickupLng: '-33.9' }, /look swapped/],

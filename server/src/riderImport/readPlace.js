@@ -1,5 +1,5 @@
-import { pinSchema, placeSchema } from '@ridebell/domain';
-import { formatPostalCode, joinFilled, parseDegrees, splitCoordinates } from './cellValues.js';
+import { parseDegrees, pinSchema, placeSchema } from '@ridebell/domain';
+import { formatPostalCode, joinFilled, splitCoordinates } from './cellValues.js';
 import { quoteValue } from './rowReader.js';
 
 // Only Antarctica is further south. Every longitude of the mainland US is below this value.
@@ -46,7 +46,7 @@ function readPin({ getText, addError, parseValue }, { prefix, label }) {
     ? splitCoordinates(combinedText)
     : [getText(`${prefix}Lat`), getText(`${prefix}Lng`)];
   if (!texts.some(Boolean)) return undefined;
-  const pin = { lat: parseDegrees(texts[0], 'NS'), lng: parseDegrees(texts[1] ?? '', 'EW') };
+  const pin = { lat: parseDegrees(texts[0], 'lat'), lng: parseDegrees(texts[1] ?? '', 'lng') };
   const message = findPinError(texts, pin, label);
   if (!message) return parseValue(field, pinSchema, pin);
   addError(field, message);
