@@ -1,4 +1,4 @@
-import { createAccount } from '@ridebell/dev/fixtures/index.js';
+import { createAccount, waitUntil } from '@ridebell/dev/fixtures/index.js';
 import { ROLE_QUESTION } from '../support/accounts.js';
 import { expectText, pressControl } from '../support/actions.js';
 import { createPhoneAdapters, launchApp, setUpPhoneServer } from '../support/phoneApp.js';
@@ -17,6 +17,23 @@ test('a retry restores the session after secure storage was unreadable', async (
   await pressControl('Retry');
 
   await expectText(ROLE_QUESTION);
+});
+
+test('a return to the foreground after a long suspension fetches the account once', async () => {
+  const { adapters, services } = await launchApp(server, { account: await createAccount(server) });
+  const { queryClient, realtime } = services;
+  const isIdle = () => realtime.isConnected() && queryClient.isFetching() === 0;
+  await expectText(ROLE_QUESTION);
+  await waitUntil(isIdle);
+  const actionTypes = [];
+  queryClient.getQueryCache().subscribe(({ action }) => actionTypes.push(action?.type));
+  jest.spyOn(Date, 'now').mockReturnValueOnce(0);
+  adapters.appState.setForeground(false);
+
+  adapters.appState.setForeground(true);
+
+  await waitUntil(() => actionTypes.includes('success') && isIdle());
+  expect(actionTypes.filter((type) => type === 'fetch')).toHaveLength(1);
 });
 
 test('a first launch without a connection continues once the phone is online', async () => {

@@ -1,5 +1,6 @@
 import { createAlertServices } from './alerts/createAlertServices';
 import { createApi } from './api';
+import { createConnectionRefetch } from './connectionRefetch';
 import { createDriverServices } from './driver/createDriverServices';
 import { createHttpClient } from './httpClient';
 import { createInviteLinks } from './inviteLinks';
@@ -13,12 +14,15 @@ import { syncQueryCache } from './syncQueryCache';
 /** Builds everything that runs without React, from the device's `adapters` and the server's address. */
 export function createServices({ adapters, apiUrl }) {
   const sessionStore = createSessionStore(adapters);
+  const realtime = createRealtime({ apiUrl, sessionStore, adapters });
+  const queryClient = createQueryClient(adapters);
+  const { waitForConnection, stopRefetching } = createConnectionRefetch({ queryClient, realtime });
   const core = {
     adapters,
     sessionStore,
-    api: createApi(createHttpClient({ apiUrl, sessionStore })),
-    realtime: createRealtime({ apiUrl, sessionStore, adapters }),
-    queryClient: createQueryClient(adapters),
+    api: createApi(createHttpClient({ apiUrl, sessionStore, waitForConnection })),
+    realtime,
+    queryClient,
     persistOptions: createPersistOptions(adapters),
   };
   const livePositions = createLivePositions(core);
@@ -43,8 +47,9 @@ export function createServices({ adapters, apiUrl }) {
       stopAlertServices();
       stopRevocations();
       inviteLinks.stopListening();
-      core.realtime.closeSocket();
-      core.queryClient.clear();
+      realtime.closeSocket();
+      stopRefetching();
+      queryClient.clear();
     },
   };
 }

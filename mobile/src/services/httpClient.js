@@ -4,12 +4,13 @@ import { normalizeRequestError } from './requestError';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** An axios client whose calls resolve to the response body, or reject with a `RequestError`. */
-export function createHttpClient({ apiUrl, sessionStore }) {
+export function createHttpClient({ apiUrl, sessionStore, waitForConnection }) {
   const client = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
   client.interceptors.request.use(async (config) => {
     const { token } = await sessionStore.restoreSession();
     if (token) config.headers.Authorization ??= `Bearer ${token}`;
+    if (config.method === 'get') await waitForConnection();
     return config;
   });
 

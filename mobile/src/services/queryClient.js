@@ -19,15 +19,18 @@ export const QUERY_SCOPES = {
 /** Query options that keep a result on the device. Android's storage holds only about 2 MB per value. */
 export const PERSISTED_QUERY_OPTIONS = { gcTime: Infinity, meta: { isPersisted: true } };
 
-export async function invalidateScopes(queryClient, scopes) {
-  const isInScope = ({ queryKey }) => scopes.includes(queryKey[0]);
+export async function invalidateMatchingQueries(queryClient, predicate) {
   // react-query does not restart a query's first fetch, whose response may predate the change.
   const loadingQueries = queryClient
     .getQueryCache()
-    .findAll({ fetchStatus: 'fetching', predicate: isInScope })
+    .findAll({ fetchStatus: 'fetching', predicate })
     .filter(({ state }) => state.data === undefined);
-  await queryClient.invalidateQueries({ predicate: isInScope });
+  await queryClient.invalidateQueries({ predicate });
   await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
+export function invalidateScopes(queryClient, scopes) {
+  return invalidateMatchingQueries(queryClient, ({ queryKey }) => scopes.includes(queryKey[0]));
 }
 
 /** A mutation lists the scopes that it changes in `meta.invalidates`. */

@@ -4,6 +4,8 @@ import { createStore } from './createStore';
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 const REFUSED_CONNECTION_DELAY_MS = 3000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+// Socket.IO's ping timeout. After a longer suspension, `socket.connected` may be out of date.
+const MAX_BACKGROUND_DURATION_MS = 20_000;
 
 /** The socket. It is connected while a user is signed in, and rejoins its rooms on each connection. */
 export function createRealtime({ apiUrl, sessionStore, adapters }) {
@@ -16,7 +18,9 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
   });
   const roomSubscriptions = new Set();
   const joinedRoomIdsStore = createStore([]);
+  const immediateAttemptListeners = new Set();
   let retryTimer = null;
+  let backgroundStartMs = Date.now();
 
   function closeSocket() {
     clearTimeout(retryTimer);
@@ -33,8 +37,21 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     retryTimer = setTimeout(restartConnection, REFUSED_CONNECTION_DELAY_MS * (1 + Math.random()));
   }
 
-  function skipBackoff(isReachable) {
-    if (isReachable && !socket.connected) restartConnection();
+  function connectImmediately() {
+    restartConnection();
+    if (socket.active) immediateAttemptListeners.forEach((listener) => listener());
+  }
+
+  function handleConnectivityChange(isOnline) {
+    if (isOnline && !socket.connected) connectImmediately();
+  }
+
+  function handleForegroundChange(isForeground) {
+    if (!isForeground) {
+      backgroundStartMs = Date.now();
+    } else if (!socket.connected || Date.now() - backgroundStartMs > MAX_BACKGROUND_DURATION_MS) {
+      connectImmediately();
+    }
   }
 
   function setRoomJoined(id, isJoined) {
@@ -75,9 +92,9 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     if (reason === 'io server disconnect') restartConnection();
   });
   const unsubscribeFunctions = [
-    sessionStore.subscribe(restartConnection),
-    adapters.network.subscribeToConnectivity(skipBackoff),
-    adapters.appState.subscribeToForeground(skipBackoff),
+    sessionStore.subscribe(connectImmediately),
+    adapters.network.subscribeToConnectivity(handleConnectivityChange),
+    adapters.appState.subscribeToForeground(handleForegroundChange),
   ];
 
   return {
@@ -95,6 +112,11 @@ export function createRealtime({ apiUrl, sessionStore, adapters }) {
     /** Resolves to the acknowledgement `{ ok, code }`, or rejects after a timeout. */
     sendPosition: (position) =>
       socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck('position', position),
+
+    /** Reports each connection attempt for a new session, or a return of the foreground or network. */
+    subscribeToImmediateAttempts(listener) {
+      immediateAttemptListeners.add(listener);
+    },
 
     subscribe(eventName, listener) {
       socket.on(eventName, listener);

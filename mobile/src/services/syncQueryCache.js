@@ -11,8 +11,6 @@ function listOutdatedScopes({ kind, recipientType }) {
 
 /** Refetches what socket events outdate, and removes a user's data from the device when they sign out. */
 export function syncQueryCache({ queryClient, persistOptions, realtime, sessionStore }) {
-  // Events that were emitted while the socket was down are not replayed.
-  realtime.subscribe('connect', () => invalidateScopes(queryClient, ALL_SCOPES));
   realtime.subscribe('alert', (alert) => {
     addCachedAlert(queryClient, alert);
     invalidateScopes(queryClient, listOutdatedScopes(alert));
