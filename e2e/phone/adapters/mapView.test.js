@@ -95,6 +95,16 @@ describe('loading', () => {
     expect(screen.toJSON()).toBeNull();
   });
 
+  test('calls onLoadRecovery when the map loads after the timeout', () => {
+    const onLoadRecovery = jest.fn();
+    renderMap({ onLoadRecovery });
+    runTimers();
+
+    loadMap();
+
+    expect(onLoadRecovery).toHaveBeenCalledTimes(1);
+  });
+
   test('does not time out once the map has loaded', () => {
     const onLoadFailure = jest.fn();
     renderMap({ onLoadFailure });

@@ -29,13 +29,14 @@ export default function MapView({
   onCenterChange,
   onPress,
   onLoadFailure,
+  onLoadRecovery,
 }) {
   const mapRef = useRef(null);
   const wasDraggedRef = useRef(false);
   const [initialRegion] = useState(() => calculateFitRegion(fitPoints));
   const [isMapReady, setIsMapReady] = useState(false);
   const [hasLayout, setHasLayout] = useState(false);
-  const { hasFailed, markLoaded } = useMapLoad(onLoadFailure);
+  const { isMounted, markLoaded } = useMapLoad({ onLoadFailure, onLoadRecovery });
 
   // Android throws when the camera or the padding is set before the map exists and has a size.
   const isReady = isMapReady && hasLayout;
@@ -77,7 +78,7 @@ export default function MapView({
     if (nativeEvent.action !== 'marker-press') onPress?.();
   }
 
-  if (hasFailed) return null;
+  if (!isMounted) return null;
 
   return (
     <View style={[styles.container, style]} onLayout={handleLayout}>

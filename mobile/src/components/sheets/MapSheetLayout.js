@@ -7,10 +7,12 @@ import NoticeStrip from '../feedback/NoticeStrip';
 import SheetHandle from './SheetHandle';
 
 const COLLAPSED_HEIGHT = 150;
+const INITIAL_SNAP_INDEX = 1;
+const FULL_HEIGHT_SNAP_INDEX = 2;
 
 /**
- * A full-size map under a draggable sheet that opens at `sheetFraction` of the height. If the map
- * fails to load, the sheet fills the screen. `topInset` is the part of the map under the status bar.
+ * A full-size map under a draggable sheet that opens at `sheetFraction` of the height. While the map
+ * can't load, the sheet fills the screen. `topInset` is the part of the map under the status bar.
  * Scroll the content with `MapSheetScrollContent` or `MapSheetList`.
  */
 export default function MapSheetLayout({
@@ -25,9 +27,8 @@ export default function MapSheetLayout({
   const [height, setHeight] = useState(0);
   const [hasMapFailed, setHasMapFailed] = useState(false);
   const snapPoints = useMemo(
-    () =>
-      hasMapFailed ? ['100%'] : [COLLAPSED_HEIGHT, `${Math.round(sheetFraction * 100)}%`, '100%'],
-    [hasMapFailed, sheetFraction],
+    () => [COLLAPSED_HEIGHT, `${Math.round(sheetFraction * 100)}%`, '100%'],
+    [sheetFraction],
   );
   const edgePadding = useMemo(
     () => ({ top: topInset, bottom: Math.round(Math.max(0, height - topInset) * sheetFraction) }),
@@ -47,12 +48,16 @@ export default function MapSheetLayout({
           setHasMapFailed(true);
           mapProps.onLoadFailure?.();
         }}
+        onLoadRecovery={() => {
+          setHasMapFailed(false);
+          mapProps.onLoadRecovery?.();
+        }}
       >
         {mapContent}
       </MapView>
       <BottomSheet
         ref={sheetRef}
-        index={hasMapFailed ? 0 : 1}
+        index={hasMapFailed ? FULL_HEIGHT_SNAP_INDEX : INITIAL_SNAP_INDEX}
         snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}

@@ -22,6 +22,7 @@ export function useFleetCamera(entries) {
       fitKey: `${requestCount} ${fittedPointCount}`,
       onCenterChange: () => setFrozenPointCount(fittedPointCount),
       onLoadFailure: () => setHasMap(false),
+      onLoadRecovery: () => setHasMap(true),
     },
 
     fitVehicles() {

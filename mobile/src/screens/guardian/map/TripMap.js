@@ -48,6 +48,7 @@ export default function TripMap({ rider, trip, riderChips, queryStatus }) {
         fitPoints: [position, stop?.place].filter(Boolean),
         fitKey: [trip.id, stop?.id, distanceLevel, recenterCount].join(),
         onLoadFailure: () => setHasMapFailed(true),
+        onLoadRecovery: () => setHasMapFailed(false),
       }}
       mapContent={<TripMarkers trip={trip} tracking={tracking} />}
     >
