@@ -8,7 +8,7 @@ import {
   waitUntil,
 } from '@ridebell/dev/fixtures/index.js';
 import { screen } from '@testing-library/react-native';
-import { expectText, findControl, openTab, pressControl } from '../support/actions.js';
+import { enterText, expectText, findControl, openTab, pressControl } from '../support/actions.js';
 import { launchConnectedApp, launchGuardianScenario } from '../support/guardianApp.js';
 import { createPhoneAdapters, launchApp, setUpPhoneServer } from '../support/phoneApp.js';
 
@@ -104,6 +104,34 @@ test('a push that launches the app opens its trip and is marked as read', async 
 
   await expectText("Maya's drop-off");
   await waitUntil(async () => (await listAlerts(guardian, 'check_in'))[0].readAt);
+});
+
+/** Opens a driver's profile sheet, edits the name, and taps a push that opens Run Manifest. */
+async function tapPushAboveSheet() {
+  const { admin, driver, manifest } = await createTripScenario(server);
+  await registerPushToken(driver);
+  await admin.api.post(`/manifests/${manifest.id}/announcements`, { message: 'Use the side gate' });
+  const data = await getLatestPushData(driver);
+  const { adapters } = await launchConnectedApp(server, { account: driver });
+  await openTab('Profile');
+  await pressControl('Edit profile');
+  await enterText('Your name', 'Samuel Ortiz');
+  adapters.push.emitTap(data);
+  await findHeader('Route 4 AM');
+}
+
+test('a push hides the sheet that was open', async () => {
+  await tapPushAboveSheet();
+
+  expect(screen.queryByLabelText('Your name')).toBeNull();
+});
+
+test('a sheet that a push hid returns with its input', async () => {
+  await tapPushAboveSheet();
+
+  await pressControl('Back');
+
+  expect(await findControl('Your name')).toHaveDisplayValue('Samuel Ortiz');
 });
 
 test('a push for another role switches to that membership', async () => {

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import ConfirmationDialog from '../components/feedback/ConfirmationDialog';
 
@@ -19,6 +19,9 @@ export default function ConfirmationProvider({ children }) {
     Keyboard.dismiss();
     return new Promise((resolve) => setRequest({ dialogProps, resolve }));
   }, []);
+
+  // A request that another one replaces resolves as declined. An answered one has already resolved.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function answerRequest(isConfirmed) {
     setRequest(null);

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from '../components/feedback/Toast';
 
 const TOAST_DURATION_MS = 3500;
@@ -19,6 +19,8 @@ export default function ToastProvider({ children }) {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
+    // The keyboard would cover the toast.
+    if (toast.tone === 'danger') Keyboard.dismiss();
     const needsMoreTime = toast.action || toast.tone === 'danger';
     const timer = setTimeout(
       () => setToast(null),

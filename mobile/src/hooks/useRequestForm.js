@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 /**
@@ -10,6 +10,8 @@ import { useForm } from 'react-hook-form';
 export function useRequestForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [submitError, setSubmitError] = useState(null);
+  // `isSubmitting` changes one render later, which is too late for a double tap.
+  const isSendingRef = useRef(false);
   const { isDirty, isSubmitting } = form.formState;
 
   async function sendValues(values) {
@@ -26,9 +28,14 @@ export function useRequestForm({ schema, defaultValues, onSubmit }) {
   }
 
   async function submitForm() {
-    if (isSubmitting) return;
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
     setSubmitError(null);
-    await form.handleSubmit(sendValues)();
+    try {
+      await form.handleSubmit(sendValues)();
+    } finally {
+      isSendingRef.current = false;
+    }
   }
 
   return { ...form, submitForm, submitError, isDirty, isSubmitting };

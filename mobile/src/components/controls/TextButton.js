@@ -8,7 +8,7 @@ export default function TextButton({ label, icon, tone = 'accent', style, ...pre
   return (
     <SpringPressable accessibilityLabel={label} style={[styles.button, style]} {...pressableProps}>
       {Boolean(icon) && <Icon name={icon} tone={tone} size={18} />}
-      <AppText variant="label" tone={tone} isCentered>
+      <AppText variant="label" tone={tone} isCentered style={styles.label}>
         {label}
       </AppText>
     </SpringPressable>
@@ -24,4 +24,5 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.standard,
     minWidth: touchTargets.standard,
   },
+  label: { flexShrink: 1 },
 });

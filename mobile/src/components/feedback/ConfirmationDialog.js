@@ -1,10 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { colors, radii, spacing } from '../../styles/tokens';
 import PillButton from '../controls/PillButton';
 import AppText from '../display/AppText';
 import IconTile from '../display/IconTile';
 import Column from '../layout/Column';
+
+const MAX_HEIGHT_FRACTION = 0.8;
 
 export default function ConfirmationDialog({
   title,
@@ -15,12 +17,14 @@ export default function ConfirmationDialog({
   isDestructive = false,
   onAnswer,
 }) {
+  // On iOS, Paper nests the dialog in a view of its own height, to which a percentage would refer.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
     <Modal
       visible
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel="Dismiss"
-      contentContainerStyle={styles.dialog}
+      contentContainerStyle={[styles.dialog, { maxHeight }]}
     >
       <ScrollView contentContainerStyle={styles.text}>
         {Boolean(icon) && (
@@ -45,7 +49,6 @@ export default function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: 24,
     padding: spacing.screen,
     borderRadius: radii.sheet,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { TimePickerModal } from 'react-native-paper-dates';
 
 function padTwoDigits(number) {
@@ -6,6 +7,7 @@ function padTwoDigits(number) {
 
 /** A clock, open for as long as it is rendered. Times are 'HH:mm'. */
 export default function TimePicker({ label, value, timeFormat, onChange, onClose }) {
+  const isFocused = useIsFocused();
   const [initialHours, initialMinutes] = value.split(':').map(Number);
 
   function chooseTime({ hours, minutes }) {
@@ -16,7 +18,7 @@ export default function TimePicker({ label, value, timeFormat, onChange, onClose
 
   return (
     <TimePickerModal
-      visible
+      visible={isFocused}
       locale="en"
       label={label}
       confirmLabel="Set time"

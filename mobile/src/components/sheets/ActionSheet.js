@@ -1,5 +1,4 @@
-import IconTile from '../display/IconTile';
-import ListRow from '../display/ListRow';
+import MenuRow from '../display/MenuRow';
 import ScrollContent from '../layout/ScrollContent';
 import ModalSheet from './ModalSheet';
 
@@ -14,11 +13,11 @@ export default function ActionSheet({ title, subtitle, actions, onClose }) {
     <ModalSheet title={title} subtitle={subtitle} onClose={onClose}>
       <ScrollContent>
         {actions.filter(Boolean).map((action) => (
-          <ListRow
+          <MenuRow
             key={action.label}
-            leading={<IconTile icon={action.icon} tone={action.tone} />}
+            icon={action.icon}
+            tone={action.tone}
             title={action.label}
-            titleTone={action.tone === 'danger' ? 'danger' : undefined}
             subtitle={action.description}
             trailing={null}
             onPress={() => chooseAction(action)}

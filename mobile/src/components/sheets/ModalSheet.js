@@ -1,3 +1,4 @@
+import { NavigationContext, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
   Animated,
@@ -21,6 +22,7 @@ const ENTRANCE_DISTANCE = 120;
 /**
  * A sheet over the screen, open for as long as it is rendered. It is as tall as its content, or
  * nearly full height with `isTall`, which a virtualized list needs. `footer` stays above the keyboard.
+ * While another screen is focused, such as one that a push opened, it is hidden and keeps its state.
  *
  * The content renders in a portal, one render after the component that renders the sheet. So a text
  * input's state must live inside the content, as that of `FormTextField` and `SearchField` does.
@@ -35,6 +37,8 @@ export default function ModalSheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
   const [progress] = useState(() => new Animated.Value(0));
   const [translateY] = useState(() =>
@@ -62,9 +66,13 @@ export default function ModalSheet({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         role="dialog"
-        aria-modal
+        aria-modal={isFocused}
         onAccessibilityEscape={closeSheet}
-        style={[styles.overlay, { paddingTop: insets.top + spacing.gap }]}
+        style={[
+          styles.overlay,
+          !isFocused && styles.hidden,
+          { paddingTop: insets.top + spacing.gap },
+        ]}
       >
         <Animated.View style={[styles.backdrop, { opacity: progress }]}>
           <Pressable
@@ -82,8 +90,11 @@ export default function ModalSheet({
           ]}
         >
           <SheetHeader title={title} subtitle={subtitle} onClose={closeSheet} />
-          {children}
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          {/* The portal is outside the screen, whose focus a nested sheet also follows. */}
+          <NavigationContext value={navigation}>
+            {children}
+            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          </NavigationContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Portal>
@@ -92,6 +103,7 @@ export default function ModalSheet({
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  hidden: { display: 'none' },
   backdrop: {
     position: 'absolute',
     top: 0,

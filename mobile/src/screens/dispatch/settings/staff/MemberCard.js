@@ -10,7 +10,7 @@ export default function MemberCard({ member, onPress }) {
   const { displayName, email } = member.user;
   const { label, tone } = ROLE_STYLES[member.role];
   return (
-    <Card accessibilityLabel={`${displayName}, ${label}`} onPress={onPress}>
+    <Card accessibilityLabel={`${displayName}, ${label}`} aria-valuetext={email} onPress={onPress}>
       <ListRow
         leading={<Avatar name={displayName} tone={tone} />}
         title={member.userId === user.id ? `${displayName} (you)` : displayName}
