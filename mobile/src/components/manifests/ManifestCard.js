@@ -1,14 +1,10 @@
 import { formatManifestName } from '@ridebell/domain';
+import { formatAssignment } from '../../utils/manifestText';
 import { getManifestStatusStyle } from '../../utils/statusStyles';
-import { joinDetails } from '../../utils/text';
 import IconTile from '../display/IconTile';
 import ListRow from '../display/ListRow';
 import StatusChip from '../display/StatusChip';
 import Card from '../layout/Card';
-
-export function formatAssignment({ vehicle, driver }) {
-  return joinDetails([vehicle?.label ?? 'No vehicle', driver?.name ?? 'No driver']);
-}
 
 /** A manifest's name, `subtitle` and status chip above `children`. */
 export default function ManifestCard({

@@ -1,11 +1,11 @@
+import ScheduleReviewSheet from '../../../components/schedules/ScheduleReviewSheet';
+import AssignmentSheet from './fields/AssignmentSheet';
 import DuplicateDatePicker from './fields/DuplicateDatePicker';
 import KindSheet from './fields/KindSheet';
 import TextFieldSheet from './fields/TextFieldSheet';
 import RepeatSheet from './repetition/RepeatSheet';
-import AssignmentSheet from './resources/AssignmentSheet';
 import AddRidersSheet from './riders/AddRidersSheet';
-import GroupRidersSheet from './riders/GroupRidersSheet';
-import ScheduleReviewSheet from './saving/ScheduleReviewSheet';
+import RiderListSheet from './riders/RiderListSheet';
 import StaleSaveSheet from './saving/StaleSaveSheet';
 import UnchangedDatesSheet from './saving/UnchangedDatesSheet';
 import NewStopSheet from './stops/NewStopSheet';
@@ -20,12 +20,12 @@ const SHEET_COMPONENTS = {
   addRiders: AddRidersSheet,
   assignment: AssignmentSheet,
   duplicateDate: DuplicateDatePicker,
-  groupRiders: GroupRidersSheet,
   kind: KindSheet,
   map: StopMapSheet,
   newStop: NewStopSheet,
   repeat: RepeatSheet,
   returnTime: ReturnTimePicker,
+  riderList: RiderListSheet,
   scheduleReview: ScheduleReviewSheet,
   sharedStop: SharedStopSheet,
   shift: ShiftSheet,

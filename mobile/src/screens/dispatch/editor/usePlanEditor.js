@@ -1,10 +1,10 @@
 import { MINUTE_MS, updatePlan, validatePlan } from '@ridebell/domain';
 import { useMemo, useState } from 'react';
+import { listStopRows } from '../../../components/stops/stopRows';
 import { useOrganization } from '../../../context/SessionProvider';
 import { useAvailability } from '../../../hooks/useAvailability';
 import { useNow } from '../../../hooks/useClock';
 import { useCreationId } from '../../../hooks/useCreationId';
-import { listStopRows } from './stops/stopRows';
 
 const INCOMPLETE_ERROR_CODES = ['stop_required', 'driver_required', 'vehicle_required'];
 
@@ -31,6 +31,12 @@ export function usePlanEditor(source) {
     [availability, now, organization, plan],
   );
   const stopRows = useMemo(() => listStopRows(validation), [validation]);
+  const openSheet = (type, props) => setSheet({ type, props });
+
+  function openRowSheet({ stops }) {
+    if (stops.length === 1) openSheet('stop', { stopId: stops[0].id });
+    else openSheet('sharedStop', { stopIds: stops.map((stop) => stop.id) });
+  }
 
   return {
     source,
@@ -49,7 +55,8 @@ export function usePlanEditor(source) {
     changePlan: (changes) =>
       setPlan((currentPlan) => updatePlan(currentPlan, changes, organization.timeZone)),
     sheet,
-    openSheet: (type, props) => setSheet({ type, props }),
+    openSheet,
+    openRowSheet,
     closeSheet: () => setSheet(null),
   };
 }

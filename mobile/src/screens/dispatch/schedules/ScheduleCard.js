@@ -5,8 +5,8 @@ import ListRow from '../../../components/display/ListRow';
 import StatusChip from '../../../components/display/StatusChip';
 import Card from '../../../components/layout/Card';
 import Row from '../../../components/layout/Row';
-import { formatAssignment } from '../../../components/manifests/ManifestCard';
 import { useOrganization } from '../../../context/SessionProvider';
+import { formatAssignment } from '../../../utils/manifestText';
 import { joinDetails } from '../../../utils/text';
 import { formatScheduleName, formatSchedulePattern, getScheduleStateStyle } from './scheduleText';
 

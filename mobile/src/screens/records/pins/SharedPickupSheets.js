@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatList, LIMITS } from '@ridebell/domain';
 import { useState } from 'react';
 import PlaceEditorSheet from '../../../components/places/PlaceEditorSheet';
+import RiderSelectionSheet from '../../../components/riders/RiderSelectionSheet';
 import { useToast } from '../../../context/ToastProvider';
 import { useSetSharedPickup } from '../../../hooks/usePlaces';
-import RiderSelectionSheet from '../../dispatch/editor/riders/RiderSelectionSheet';
 
 const MAX_LISTED_NAMES = 3;
 

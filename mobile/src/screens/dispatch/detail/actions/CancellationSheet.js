@@ -1,5 +1,5 @@
+import BulkCancellationSheet from '../../../../components/manifests/BulkCancellationSheet';
 import { useToast } from '../../../../context/ToastProvider';
-import BulkCancellationSheet from '../../manifests/selection/BulkCancellationSheet';
 import { formatRiderNames, listOnboardPickups } from '../detailText';
 
 export default function CancellationSheet({ manifest, onClose }) {

@@ -1,10 +1,10 @@
 import GroupRidersSheet from '../../../../components/manifests/GroupRidersSheet';
-import ReassignSheet from '../../editor/ReassignSheet';
 import AnnouncementSheet from './AnnouncementSheet';
 import CancellationSheet from './CancellationSheet';
 import EditScopeSheet from './EditScopeSheet';
 import GroupStatusSheet from './GroupStatusSheet';
 import MenuSheet from './MenuSheet';
+import ReassignSheet from './ReassignSheet';
 import ReportedEventSheet from './ReportedEventSheet';
 import StopActionSheet from './StopActionSheet';
 

@@ -2,7 +2,7 @@ import { isEndedManifest } from '@ridebell/domain';
 import IconLine from '../../../../components/display/IconLine';
 import SelectorRow from '../../../../components/forms/SelectorRow';
 import Row from '../../../../components/layout/Row';
-import { formatAssignment } from '../../../../components/manifests/ManifestCard';
+import { formatAssignment } from '../../../../utils/manifestText';
 
 /** The driver and the vehicle, which can be replaced until the manifest ends. */
 export default function Assignment({ manifest, onReassign }) {

@@ -64,7 +64,7 @@ export default function PlanFields({ editor }) {
             label="Rider list"
             value={plan.riders.length > 0 && formatCount(plan.riders.length, 'rider')}
             placeholder="Optional"
-            onPress={() => openSheet('groupRiders')}
+            onPress={() => openSheet('riderList')}
           />
         </Row>
       )}

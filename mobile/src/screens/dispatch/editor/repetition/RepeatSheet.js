@@ -11,8 +11,8 @@ import PillButton from '../../../../components/controls/PillButton';
 import Banner from '../../../../components/feedback/Banner';
 import Row from '../../../../components/layout/Row';
 import ScrollContent from '../../../../components/layout/ScrollContent';
+import EndDateField from '../../../../components/schedules/EndDateField';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
-import EndDateField from './EndDateField';
 import ExcludedDatesField from './ExcludedDatesField';
 import WeekdayPicker from './WeekdayPicker';
 

@@ -1,7 +1,7 @@
 import { addRiderStops, formatCount, getDefaultStartAt, LIMITS } from '@ridebell/domain';
+import RiderSelectionSheet from '../../../../components/riders/RiderSelectionSheet';
 import { useServices } from '../../../../context/ServicesProvider';
 import { getCurrentInstant } from '../../../../hooks/useClock';
-import RiderSelectionSheet from './RiderSelectionSheet';
 
 const STOPS_PER_RIDER = 2;
 

@@ -1,6 +1,5 @@
 import { formatCount, formatTime } from '@ridebell/domain';
 import Banner from '../../../../components/feedback/Banner';
-import { openRowSheet } from '../stops/stopRows';
 
 const RESOURCE_TYPE_BY_FIELD = { driverId: 'driver', vehicleId: 'vehicle' };
 
@@ -8,7 +7,7 @@ function openIssueSheet(editor, { field }, row) {
   const { plan, openSheet } = editor;
   const resourceType = RESOURCE_TYPE_BY_FIELD[field];
   if (resourceType) openSheet('assignment', { resourceType });
-  else if (row) openRowSheet(editor, row);
+  else if (row) editor.openRowSheet(row);
   else if (field === 'weekdays') openSheet('repeat');
   else openSheet(plan.kind === 'group' ? 'newStop' : 'addRiders');
 }

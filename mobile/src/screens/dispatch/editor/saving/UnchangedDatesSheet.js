@@ -1,7 +1,7 @@
 import PillButton from '../../../../components/controls/PillButton';
 import ScrollContent from '../../../../components/layout/ScrollContent';
+import DateListBanner from '../../../../components/schedules/DateListBanner';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
-import DateListBanner from './DateListBanner';
 
 /** After an onward edit, names the dates that kept their own stops. Closing it leaves the editor. */
 export default function UnchangedDatesSheet({ saving, schedule }) {

@@ -5,11 +5,15 @@ import Avatar from '../../../../components/display/Avatar';
 import ListRow from '../../../../components/display/ListRow';
 import Column from '../../../../components/layout/Column';
 import Section from '../../../../components/layout/Section';
+import PaddedList from '../../../../components/lists/PaddedList';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
+import {
+  formatRowSubtitle,
+  formatRowTitle,
+  formatStopTraits,
+} from '../../../../components/stops/stopRows';
 import { spacing } from '../../../../styles/tokens';
-import PaddedList from '../PaddedList';
 import StopFields from './StopFields';
-import { formatRowSubtitle, formatRowTitle, formatStopTraits } from './stopRows';
 
 /** Edits the stops at one place and time together, and leads to each rider's own stop. */
 export default function SharedStopSheet({ editor, stopIds, onClose }) {

@@ -1,6 +1,6 @@
 import { updateStops } from '@ridebell/domain';
 import Column from '../../../../components/layout/Column';
-import StopIssues from './StopIssues';
+import StopIssues from '../../../../components/stops/StopIssues';
 import StopPlaceField from './StopPlaceField';
 import StopTimeFields from './StopTimeFields';
 

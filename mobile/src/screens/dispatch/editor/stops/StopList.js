@@ -1,11 +1,10 @@
 import { getFirstStopDate, isRepeatingPlan } from '@ridebell/domain';
 import Column from '../../../../components/layout/Column';
-import PaddedList from '../PaddedList';
+import PaddedList from '../../../../components/lists/PaddedList';
+import StopRow from '../../../../components/stops/StopRow';
 import NoStopsCard from './NoStopsCard';
 import OccupancyChart from './OccupancyChart';
 import StopListHeader from './StopListHeader';
-import StopRow from './StopRow';
-import { openRowSheet } from './stopRows';
 
 export default function StopList({ editor, header }) {
   const { plan, organization, stopRows } = editor;
@@ -30,7 +29,7 @@ export default function StopList({ editor, header }) {
           vehicle={vehicle}
           isRepeating={isRepeatingPlan(plan)}
           isLast={row === stopRows.at(-1)}
-          onPress={() => openRowSheet(editor, row)}
+          onPress={() => editor.openRowSheet(row)}
         />
       )}
       emptyState={<NoStopsCard editor={editor} />}

@@ -4,12 +4,16 @@ import { StyleSheet } from 'react-native';
 import OptionRow from '../../../../components/controls/OptionRow';
 import AppText from '../../../../components/display/AppText';
 import NoticeStrip from '../../../../components/feedback/NoticeStrip';
+import PaddedList from '../../../../components/lists/PaddedList';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
+import {
+  formatRowSubtitle,
+  formatRowTitle,
+  getRowTone,
+} from '../../../../components/stops/stopRows';
 import { useServices } from '../../../../context/ServicesProvider';
 import { spacing } from '../../../../styles/tokens';
-import PaddedList from '../PaddedList';
 import StopNumber from './StopNumber';
-import { formatRowSubtitle, formatRowTitle, getRowTone } from './stopRows';
 
 export default function StopMapSheet({ editor, onClose }) {
   const { plan, organization, stopRows } = editor;

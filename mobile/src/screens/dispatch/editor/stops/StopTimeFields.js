@@ -13,7 +13,7 @@ import SelectorRow from '../../../../components/forms/SelectorRow';
 import TimeField from '../../../../components/forms/TimeField';
 import Row from '../../../../components/layout/Row';
 import OptionSheet from '../../../../components/sheets/OptionSheet';
-import { formatDayOffset } from './stopRows';
+import { formatDayOffset } from '../../../../components/stops/stopRows';
 
 const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 

@@ -7,11 +7,7 @@ import SubmitButton from '../../../../components/forms/SubmitButton';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useRequestForm } from '../../../../hooks/useRequestForm';
-
-export const SIGN_OPTIONS = [
-  { value: -1, label: 'Earlier' },
-  { value: 1, label: 'Later' },
-];
+import { SHIFT_SIGN_OPTIONS } from '../../../../utils/manifestText';
 
 export default function ShiftSheet({ editor, onClose }) {
   const { plan, organization, validation, changePlan } = editor;
@@ -40,7 +36,7 @@ export default function ShiftSheet({ editor, onClose }) {
       footer={<SubmitButton form={form} label="Shift all times" />}
       onClose={onClose}
     >
-      <UnderlineTabs options={SIGN_OPTIONS} value={sign} onChange={setSign} />
+      <UnderlineTabs options={SHIFT_SIGN_OPTIONS} value={sign} onChange={setSign} />
       <ScrollContent>
         <FormTextField
           form={form}

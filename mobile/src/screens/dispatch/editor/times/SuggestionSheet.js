@@ -9,10 +9,10 @@ import UnderlineTabs from '../../../../components/controls/UnderlineTabs';
 import TimeZoneNotice from '../../../../components/display/TimeZoneNotice';
 import Column from '../../../../components/layout/Column';
 import Section from '../../../../components/layout/Section';
+import PaddedList from '../../../../components/lists/PaddedList';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
-import PaddedList from '../PaddedList';
-import StopRow from '../stops/StopRow';
-import { listStopRows } from '../stops/stopRows';
+import StopRow from '../../../../components/stops/StopRow';
+import { listStopRows } from '../../../../components/stops/stopRows';
 import SuggestionSettings from './SuggestionSettings';
 import { useSuggestion } from './useSuggestion';
 

@@ -6,9 +6,9 @@ import AppText from '../../../../components/display/AppText';
 import Row from '../../../../components/layout/Row';
 import QueryList from '../../../../components/lists/QueryList';
 import { spacing, touchTargets } from '../../../../styles/tokens';
+import { filterManifests } from '../../../../utils/manifestText';
 import { joinDetails } from '../../../../utils/text';
 import DayEmptyState from '../DayEmptyState';
-import { filterManifests } from '../manifestText';
 import DayManifestCard from './DayManifestCard';
 
 export default function DayList({ query, date, today, search, selection }) {

@@ -12,12 +12,11 @@ import StatusChip from '../../../../components/display/StatusChip';
 import Card from '../../../../components/layout/Card';
 import Column from '../../../../components/layout/Column';
 import Row from '../../../../components/layout/Row';
-import { formatAssignment } from '../../../../components/manifests/ManifestCard';
 import { useOrganization } from '../../../../context/SessionProvider';
 import { spacing, tones } from '../../../../styles/tokens';
+import { formatAssignment, formatManifestLabel } from '../../../../utils/manifestText';
 import { getManifestStatusStyle } from '../../../../utils/statusStyles';
 import { joinDetails } from '../../../../utils/text';
-import { formatManifestLabel } from '../manifestText';
 
 /** Names the other date of a manifest that does not both start and end on `date`. */
 function formatOtherDate(manifest, date, timeZone) {

@@ -16,14 +16,13 @@ import FormTextField from '../../../../components/forms/FormTextField';
 import SubmitButton from '../../../../components/forms/SubmitButton';
 import Column from '../../../../components/layout/Column';
 import ItemList from '../../../../components/lists/ItemList';
+import ManifestSummaryRow from '../../../../components/manifests/ManifestSummaryRow';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useOrganization } from '../../../../context/SessionProvider';
 import { useBulkShift } from '../../../../hooks/useBulkChanges';
 import { useNow } from '../../../../hooks/useClock';
 import { useRequestForm } from '../../../../hooks/useRequestForm';
-import { SIGN_OPTIONS } from '../../editor/times/ShiftSheet';
-import ManifestSummaryRow from '../ManifestSummaryRow';
-import { formatManifestTimes } from '../manifestText';
+import { formatManifestTimes, SHIFT_SIGN_OPTIONS } from '../../../../utils/manifestText';
 
 const STALE_VERSION_MESSAGE = 'These trips have changed. Close this and check their times.';
 
@@ -109,7 +108,7 @@ export default function BulkShiftSheet({ initialManifests, skippedCount, onSucce
       footer={<SubmitButton form={form} label={`Move ${tripsText} ${direction}`} />}
       onClose={onClose}
     >
-      <UnderlineTabs options={SIGN_OPTIONS} value={sign} onChange={setSign} />
+      <UnderlineTabs options={SHIFT_SIGN_OPTIONS} value={sign} onChange={setSign} />
       <ItemList
         items={manifests}
         header={header}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import PillButton from '../../../../components/controls/PillButton';
 import FieldMessage from '../../../../components/forms/FieldMessage';
 import Row from '../../../../components/layout/Row';
+import BulkCancellationSheet from '../../../../components/manifests/BulkCancellationSheet';
 import { useToast } from '../../../../context/ToastProvider';
 import { useBackButton } from '../../../../hooks/useBackButton';
-import BulkCancellationSheet from './BulkCancellationSheet';
 import BulkShiftSheet from './BulkShiftSheet';
 
 function isShiftable(manifest) {

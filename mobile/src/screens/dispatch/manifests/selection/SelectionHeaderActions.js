@@ -1,7 +1,7 @@
 import IconButton from '../../../../components/controls/IconButton';
 import TextButton from '../../../../components/controls/TextButton';
 import Row from '../../../../components/layout/Row';
-import { filterManifests } from '../manifestText';
+import { filterManifests } from '../../../../utils/manifestText';
 
 /** "Select all" adds the manifests that match `search`. */
 export default function SelectionHeaderActions({ selection, search }) {

@@ -5,8 +5,8 @@ import AppText from '../../../../components/display/AppText';
 import Icon from '../../../../components/display/Icon';
 import { useOrganization } from '../../../../context/SessionProvider';
 import { colors, tones } from '../../../../styles/tokens';
+import { formatManifestLabel } from '../../../../utils/manifestText';
 import { MANIFEST_STATUS_STYLES } from '../../../../utils/statusStyles';
-import { formatManifestLabel } from '../manifestText';
 import {
   getInstantOffset,
   HOUR_WIDTH,

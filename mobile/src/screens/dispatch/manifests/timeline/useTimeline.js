@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { getVisibleData } from '../../../../components/feedback/QueryStatus';
 import { useOrganization } from '../../../../context/SessionProvider';
 import { useSpanAvailability } from '../../../../hooks/useResourceBookings';
+import { containsSearchText, filterManifests } from '../../../../utils/manifestText';
 import { RECORD_TYPES } from '../../../../utils/recordTypes';
-import { containsSearchText, filterManifests } from '../manifestText';
 
 function isMatchingRow({ resource, lanes }, resourceType, search) {
   const title = resource && RECORD_TYPES[resourceType].getTitle(resource);

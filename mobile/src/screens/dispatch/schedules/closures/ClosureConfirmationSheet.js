@@ -2,8 +2,8 @@ import { formatCount, formatDateRange } from '@ridebell/domain';
 import AppText from '../../../../components/display/AppText';
 import SubmitButton from '../../../../components/forms/SubmitButton';
 import ItemList from '../../../../components/lists/ItemList';
+import ManifestSummaryRow from '../../../../components/manifests/ManifestSummaryRow';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
-import ManifestSummaryRow from '../../manifests/ManifestSummaryRow';
 
 /** Lists `manifests`, the first of the `manifestCount` that closing `range` cancels. */
 export default function ClosureConfirmationSheet({

@@ -3,8 +3,8 @@ import { formatCount, sortBy } from '@ridebell/domain';
 import PillButton from '../../../../components/controls/PillButton';
 import Banner from '../../../../components/feedback/Banner';
 import ItemList from '../../../../components/lists/ItemList';
+import ManifestSummaryRow from '../../../../components/manifests/ManifestSummaryRow';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
-import ManifestSummaryRow from '../../manifests/ManifestSummaryRow';
 
 /** The result of reopening, with the drafts first. A draft opens in the editor. */
 export default function RestoredTripsSheet({ manifests, datesText, onClose }) {

@@ -9,11 +9,11 @@ import { useState } from 'react';
 import PillButton from '../../../../components/controls/PillButton';
 import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import ScrollContent from '../../../../components/layout/ScrollContent';
+import EndDateField from '../../../../components/schedules/EndDateField';
+import ScheduleReviewSheet from '../../../../components/schedules/ScheduleReviewSheet';
 import ModalSheet from '../../../../components/sheets/ModalSheet';
 import { useToast } from '../../../../context/ToastProvider';
 import { useSetScheduleEndDate } from '../../../../hooks/useSchedules';
-import EndDateField from '../../editor/repetition/EndDateField';
-import ScheduleReviewSheet from '../../editor/saving/ScheduleReviewSheet';
 
 const DEFAULT_EXTENSION_DAYS = 28;
 

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import IconTile from '../../../../components/display/IconTile';
 import ListRow from '../../../../components/display/ListRow';
 import StatusChip from '../../../../components/display/StatusChip';
-import { formatAssignment } from '../../../../components/manifests/ManifestCard';
 import { useOrganization } from '../../../../context/SessionProvider';
+import { formatAssignment, formatManifestTimes } from '../../../../utils/manifestText';
 import { getManifestStatusStyle, MANIFEST_STATUS_STYLES } from '../../../../utils/statusStyles';
 import { joinDetails } from '../../../../utils/text';
-import { formatManifestTimes } from '../../manifests/manifestText';
 
 const EXCEPTION_STYLES = {
   substitute: { label: 'Substitute', tone: 'accent', icon: 'swap-horizontal' },

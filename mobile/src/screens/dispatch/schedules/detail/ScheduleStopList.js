@@ -1,9 +1,9 @@
 import { createTemplateStops, getFirstStopDate } from '@ridebell/domain';
 import { useMemo } from 'react';
 import QueryList from '../../../../components/lists/QueryList';
+import StopRow from '../../../../components/stops/StopRow';
+import { listStopRows } from '../../../../components/stops/stopRows';
 import { useOrganization } from '../../../../context/SessionProvider';
-import StopRow from '../../editor/stops/StopRow';
-import { listStopRows } from '../../editor/stops/stopRows';
 
 export default function ScheduleStopList({ query, header }) {
   const schedule = query.data;

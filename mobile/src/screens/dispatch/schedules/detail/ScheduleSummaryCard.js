@@ -6,8 +6,8 @@ import StatusChip from '../../../../components/display/StatusChip';
 import TimeZoneNotice from '../../../../components/display/TimeZoneNotice';
 import Card from '../../../../components/layout/Card';
 import Column from '../../../../components/layout/Column';
-import { formatAssignment } from '../../../../components/manifests/ManifestCard';
 import { useOrganization } from '../../../../context/SessionProvider';
+import { formatAssignment } from '../../../../utils/manifestText';
 import { joinDetails } from '../../../../utils/text';
 import { formatScheduleRange, formatScheduleTimes, getScheduleStateStyle } from '../scheduleText';
 

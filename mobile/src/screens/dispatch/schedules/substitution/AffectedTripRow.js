@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../../components/display/AppText';
+import ManifestSummaryRow from '../../../../components/manifests/ManifestSummaryRow';
 import { spacing } from '../../../../styles/tokens';
-import ManifestSummaryRow from '../../manifests/ManifestSummaryRow';
 
 const CONFLICT_STYLE = { label: 'Conflict', tone: 'danger' };
 const ICON_TILE_WIDTH = 40;

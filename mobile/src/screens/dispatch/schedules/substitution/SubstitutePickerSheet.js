@@ -3,12 +3,12 @@ import { useState } from 'react';
 import EmptyState from '../../../../components/feedback/EmptyState';
 import Section from '../../../../components/layout/Section';
 import QueryList from '../../../../components/lists/QueryList';
+import ResourceRow from '../../../../components/resources/ResourceRow';
+import { listResourceRows } from '../../../../components/resources/resourceRows';
 import SearchSheet from '../../../../components/sheets/SearchSheet';
 import { useOrganization } from '../../../../context/SessionProvider';
 import { useSpanAvailability } from '../../../../hooks/useResourceBookings';
 import { RECORD_TYPES } from '../../../../utils/recordTypes';
-import ResourceRow from '../../editor/resources/ResourceRow';
-import { listResourceRows } from '../../editor/resources/resourceRows';
 
 /** Lists the other drivers or vehicles by whether they can take all of `manifests`. */
 export default function SubstitutePickerSheet({ substitution, manifests, onChange, onClose }) {

@@ -1,7 +1,7 @@
 import { formatTime, getDaysBetween, getLocalDate } from '@ridebell/domain';
-import StatusChip from '../../../../components/display/StatusChip';
-import TimelineRow from '../../../../components/display/TimelineRow';
-import { joinDetails } from '../../../../utils/text';
+import { joinDetails } from '../../utils/text';
+import StatusChip from '../display/StatusChip';
+import TimelineRow from '../display/TimelineRow';
 import StopIssues from './StopIssues';
 import {
   formatDayOffset,

@@ -1,4 +1,4 @@
-import ResourcePickerSheet from './ResourcePickerSheet';
+import ResourcePickerSheet from '../../../../components/resources/ResourcePickerSheet';
 
 export default function AssignmentSheet({ editor, resourceType, onClose }) {
   function assignResource(resource) {

@@ -1,8 +1,8 @@
 import { addDays, getPlanStartDate, LIMITS } from '@ridebell/domain';
-import ChipRow from '../../../../components/controls/ChipRow';
-import FilterChip from '../../../../components/controls/FilterChip';
-import DateField from '../../../../components/forms/DateField';
-import Column from '../../../../components/layout/Column';
+import ChipRow from '../controls/ChipRow';
+import FilterChip from '../controls/FilterChip';
+import DateField from '../forms/DateField';
+import Column from '../layout/Column';
 
 const DURATIONS = [
   { label: '4 weeks', dayCount: 27 },

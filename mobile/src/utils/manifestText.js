@@ -4,8 +4,17 @@ import {
   formatTimeRange,
   normalizeSearchText,
 } from '@ridebell/domain';
-import { getManifestStatusStyle } from '../../../utils/statusStyles';
-import { joinDetails } from '../../../utils/text';
+import { getManifestStatusStyle } from './statusStyles';
+import { joinDetails } from './text';
+
+export const SHIFT_SIGN_OPTIONS = [
+  { value: -1, label: 'Earlier' },
+  { value: 1, label: 'Later' },
+];
+
+export function formatAssignment({ vehicle, driver }) {
+  return joinDetails([vehicle?.label ?? 'No vehicle', driver?.name ?? 'No driver']);
+}
 
 export function formatManifestTimes({ firstStopAt, lastStopAt }, organization) {
   return firstStopAt ? formatTimeRange(firstStopAt, lastStopAt, organization) : 'No stops yet';

@@ -1,9 +1,9 @@
-import OptionRow from '../../../../components/controls/OptionRow';
-import Icon from '../../../../components/display/Icon';
-import StatusChip from '../../../../components/display/StatusChip';
-import RecordIcon from '../../../../components/records/RecordIcon';
-import { RECORD_TYPES } from '../../../../utils/recordTypes';
-import { joinDetails } from '../../../../utils/text';
+import { RECORD_TYPES } from '../../utils/recordTypes';
+import { joinDetails } from '../../utils/text';
+import OptionRow from '../controls/OptionRow';
+import Icon from '../display/Icon';
+import StatusChip from '../display/StatusChip';
+import RecordIcon from '../records/RecordIcon';
 
 const PROBLEM_LABELS = { busy: 'Overlaps', too_small: "Won't fit" };
 

@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { calculateSpan, classifyResources, formatTimeRange, sortStops } from '@ridebell/domain';
 import { useMemo, useState } from 'react';
-import Section from '../../../../components/layout/Section';
-import QueryList from '../../../../components/lists/QueryList';
-import SearchSheet from '../../../../components/sheets/SearchSheet';
-import { useOrganization } from '../../../../context/SessionProvider';
-import NoRecordsState from '../NoRecordsState';
+import { useOrganization } from '../../context/SessionProvider';
+import Section from '../layout/Section';
+import QueryList from '../lists/QueryList';
+import NoRecordsState from '../records/NoRecordsState';
+import SearchSheet from '../sheets/SearchSheet';
 import ResourceRow from './ResourceRow';
 import { listResourceRows } from './resourceRows';
 

@@ -1,11 +1,11 @@
 import { formatCount, LIMITS } from '@ridebell/domain';
-import RiderSelectionSheet from './RiderSelectionSheet';
+import RiderSelectionSheet from '../../../../components/riders/RiderSelectionSheet';
 
 function formatConfirmLabel(riderCount) {
   return riderCount > 0 ? `List ${formatCount(riderCount, 'rider')}` : 'List no riders';
 }
 
-export default function GroupRidersSheet({ editor: { plan, changePlan }, onClose }) {
+export default function RiderListSheet({ editor: { plan, changePlan }, onClose }) {
   function setRiders(riders) {
     changePlan({ riders });
     onClose();

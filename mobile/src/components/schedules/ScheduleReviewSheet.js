@@ -1,8 +1,8 @@
 import { formatCount, formatDateRange, formatWeekdays, groupBy } from '@ridebell/domain';
-import Column from '../../../../components/layout/Column';
-import ModalSheet from '../../../../components/sheets/ModalSheet';
-import { joinDetails } from '../../../../utils/text';
-import PaddedList from '../PaddedList';
+import { joinDetails } from '../../utils/text';
+import Column from '../layout/Column';
+import PaddedList from '../lists/PaddedList';
+import ModalSheet from '../sheets/ModalSheet';
 import DateListBanner from './DateListBanner';
 import MonthPreview from './MonthPreview';
 import ScheduleReviewActions from './ScheduleReviewActions';

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 
 // FlashList otherwise scrolls after a row that a new time has moved.
 const VISIBLE_CONTENT_POSITION = { disabled: true };

@@ -5,8 +5,8 @@ import {
   groupBy,
   groupSimultaneousStops,
 } from '@ridebell/domain';
-import { STOP_TYPE_STYLES } from '../../../../utils/statusStyles';
-import { joinDetails } from '../../../../utils/text';
+import { STOP_TYPE_STYLES } from '../../utils/statusStyles';
+import { joinDetails } from '../../utils/text';
 
 /** Lists `{ id, stops, occupancy, errors, warnings }` per place and time of a validation result. */
 export function listStopRows({ stops, occupancies = [], errors = [], warnings = [] }) {
@@ -57,9 +57,4 @@ export function formatRowSubtitle({ stops }, isRepeating) {
   // The title of a group's stop is its place's label, or else its address.
   const placeText = stop.rider ? formatPlace(stop.place) : stop.place.label && stop.place.address;
   return joinDetails([typeLabel, placeText, formatStopTraits(stop, isRepeating)]);
-}
-
-export function openRowSheet({ openSheet }, { stops }) {
-  if (stops.length === 1) openSheet('stop', { stopId: stops[0].id });
-  else openSheet('sharedStop', { stopIds: stops.map((stop) => stop.id) });
 }

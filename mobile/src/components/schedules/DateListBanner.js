@@ -1,5 +1,5 @@
 import { formatDate, formatList } from '@ridebell/domain';
-import Banner from '../../../../components/feedback/Banner';
+import Banner from '../feedback/Banner';
 
 /** A banner that names `dates` below an optional `reason`, or nothing without any. */
 export default function DateListBanner({ dates, maxCount, reason, ...bannerProps }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import FilterChip from '../../../../components/controls/FilterChip';
-import TextButton from '../../../../components/controls/TextButton';
-import Row from '../../../../components/layout/Row';
-import RecordPickerSheet from '../../../../components/records/RecordPickerSheet';
+import FilterChip from '../controls/FilterChip';
+import TextButton from '../controls/TextButton';
+import Row from '../layout/Row';
+import RecordPickerSheet from '../records/RecordPickerSheet';
 
 export default function RiderFilters({ client, onClientChange, selection }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);

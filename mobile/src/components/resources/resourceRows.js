@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@ridebell/domain';
-import { RECORD_TYPES } from '../../../../utils/recordTypes';
+import { RECORD_TYPES } from '../../utils/recordTypes';
 
 const STATUS_HEADINGS = { available: 'Available', busy: 'Busy', too_small: 'Too small' };
 

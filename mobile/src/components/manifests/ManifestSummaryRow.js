@@ -1,10 +1,10 @@
 import { formatManifestName } from '@ridebell/domain';
-import IconTile from '../../../components/display/IconTile';
-import ListRow from '../../../components/display/ListRow';
-import StatusChip from '../../../components/display/StatusChip';
-import { useOrganization } from '../../../context/SessionProvider';
-import { getManifestStatusStyle } from '../../../utils/statusStyles';
-import { formatDateAndTimes } from './manifestText';
+import { useOrganization } from '../../context/SessionProvider';
+import { formatDateAndTimes } from '../../utils/manifestText';
+import { getManifestStatusStyle } from '../../utils/statusStyles';
+import IconTile from '../display/IconTile';
+import ListRow from '../display/ListRow';
+import StatusChip from '../display/StatusChip';
 
 /** A manifest in a list of those that a change affects. */
 export default function ManifestSummaryRow({

@@ -1,12 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { formatCount } from '@ridebell/domain';
 import { useState } from 'react';
-import PillButton from '../../../../components/controls/PillButton';
-import Banner from '../../../../components/feedback/Banner';
-import QueryList from '../../../../components/lists/QueryList';
-import SearchSheet from '../../../../components/sheets/SearchSheet';
-import { useRecordList } from '../../../../hooks/useRecords';
-import NoRecordsState from '../NoRecordsState';
+import { useRecordList } from '../../hooks/useRecords';
+import PillButton from '../controls/PillButton';
+import Banner from '../feedback/Banner';
+import QueryList from '../lists/QueryList';
+import NoRecordsState from '../records/NoRecordsState';
+import SearchSheet from '../sheets/SearchSheet';
 import RiderChoiceRow from './RiderChoiceRow';
 import RiderFilters from './RiderFilters';
 import { useRiderSelection } from './useRiderSelection';

@@ -1,8 +1,8 @@
 import { hasCoordinates, listMissingDefaultPlaces, STOP_TYPE_NOUNS } from '@ridebell/domain';
-import CheckRow from '../../../../components/controls/CheckRow';
-import Avatar from '../../../../components/display/Avatar';
-import { RECORD_TYPES } from '../../../../utils/recordTypes';
-import { joinDetails } from '../../../../utils/text';
+import { RECORD_TYPES } from '../../utils/recordTypes';
+import { joinDetails } from '../../utils/text';
+import CheckRow from '../controls/CheckRow';
+import Avatar from '../display/Avatar';
 
 function findPlaceProblem(rider) {
   const missingNouns = listMissingDefaultPlaces(rider).map((type) => STOP_TYPE_NOUNS[type]);

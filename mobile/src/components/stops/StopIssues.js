@@ -1,5 +1,5 @@
 import { listDistinct } from '@ridebell/domain';
-import IconLine from '../../../../components/display/IconLine';
+import IconLine from '../display/IconLine';
 
 function summarizeIssues(issues) {
   const [message, ...otherMessages] = listDistinct(issues.map((issue) => issue.message));

@@ -8,10 +8,10 @@ import {
   WEEKDAYS,
 } from '@ridebell/domain';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../../components/display/AppText';
-import Column from '../../../../components/layout/Column';
-import Row from '../../../../components/layout/Row';
-import { radii, spacing, tones } from '../../../../styles/tokens';
+import { radii, spacing, tones } from '../../styles/tokens';
+import AppText from '../display/AppText';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 const MAX_MONTH_DAYS = 31;
 

@@ -1,4 +1,4 @@
-import PillButton from '../../../../components/controls/PillButton';
+import PillButton from '../controls/PillButton';
 
 export default function ScheduleReviewActions({ saving, preview }) {
   const { isPending, pendingInput, saveSchedule } = saving;

@@ -1,8 +1,8 @@
-import ErrorBanner from '../../../components/feedback/ErrorBanner';
-import { useToast } from '../../../context/ToastProvider';
-import { useAvailability, useReassignManifest } from '../../../hooks/useAvailability';
-import { RECORD_TYPES } from '../../../utils/recordTypes';
-import ResourcePickerSheet from './resources/ResourcePickerSheet';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
+import ResourcePickerSheet from '../../../../components/resources/ResourcePickerSheet';
+import { useToast } from '../../../../context/ToastProvider';
+import { useAvailability, useReassignManifest } from '../../../../hooks/useAvailability';
+import { RECORD_TYPES } from '../../../../utils/recordTypes';
 
 /** Replaces a stored manifest's 'driver' or 'vehicle' as soon as one is chosen. */
 export default function ReassignSheet({ manifest, resourceType, onClose }) {

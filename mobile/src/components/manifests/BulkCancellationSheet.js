@@ -1,13 +1,13 @@
 import { bulkCancellationSchema, countRidersOnBoard, formatCount } from '@ridebell/domain';
-import Banner from '../../../../components/feedback/Banner';
-import FormTextField from '../../../../components/forms/FormTextField';
-import SubmitButton from '../../../../components/forms/SubmitButton';
-import Column from '../../../../components/layout/Column';
-import ItemList from '../../../../components/lists/ItemList';
-import ModalSheet from '../../../../components/sheets/ModalSheet';
-import { useBulkCancellation } from '../../../../hooks/useBulkChanges';
-import { useRequestForm } from '../../../../hooks/useRequestForm';
-import ManifestSummaryRow from '../ManifestSummaryRow';
+import { useBulkCancellation } from '../../hooks/useBulkChanges';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import Banner from '../feedback/Banner';
+import FormTextField from '../forms/FormTextField';
+import SubmitButton from '../forms/SubmitButton';
+import Column from '../layout/Column';
+import ItemList from '../lists/ItemList';
+import ModalSheet from '../sheets/ModalSheet';
+import ManifestSummaryRow from './ManifestSummaryRow';
 
 const noteSchema = bulkCancellationSchema.pick({ note: true });
 
