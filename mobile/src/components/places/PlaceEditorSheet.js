@@ -1,6 +1,8 @@
 import { LIMITS } from '@ridebell/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import TextButton from '../controls/TextButton';
+import Banner from '../feedback/Banner';
 import FormTextField from '../forms/FormTextField';
 import SubmitButton from '../forms/SubmitButton';
 import ScrollContent from '../layout/ScrollContent';
@@ -51,7 +53,10 @@ export default function PlaceEditorSheet({
         footer={<SubmitButton form={form} label={isAddressFixed ? 'Save pin' : 'Save place'} />}
         onClose={onClose}
       >
-        <ScrollContent>
+        {/* On iOS, a drag on a Google map also scrolls any scroll view that contains it. */}
+        <PinMap form={form} />
+        <ScrollContent style={styles.fields}>
+          <PinSources form={form} onChoosePlace={() => setIsChoosingPlace(true)} />
           {!isAddressFixed && (
             <>
               <FormTextField
@@ -65,6 +70,13 @@ export default function PlaceEditorSheet({
                 nextField="label"
                 onChangeText={form.enterAddress}
               />
+              {form.isPinOutdated && (
+                <Banner
+                  tone="accent"
+                  title="Set the pin again"
+                  action={{ label: 'Keep old pin', onPress: form.keepPin }}
+                />
+              )}
               <FormTextField
                 form={form}
                 name="label"
@@ -75,8 +87,6 @@ export default function PlaceEditorSheet({
               />
             </>
           )}
-          <PinSources form={form} onChoosePlace={() => setIsChoosingPlace(true)} />
-          <PinMap form={form} />
           <FormTextField
             form={form}
             name="coordinates"
@@ -101,3 +111,8 @@ export default function PlaceEditorSheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The keyboard takes its space from the map once the fields are at `minHeight`.
+  fields: { flexBasis: 230, flexGrow: 3, minHeight: 130 },
+});
