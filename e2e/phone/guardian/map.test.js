@@ -57,7 +57,7 @@ test('the vehicle appears when the trip starts while Map is open', async () => {
 
 test("the ETA is counted from the position's time, and is shown with the scheduled time", async () => {
   const scenario = await launchGuardianScenario(server, { isStarted: true });
-  const format = (instant) => formatTime(instant, scenario.provider.organization);
+  const formatLocalTime = (instant) => formatTime(instant, scenario.provider.organization);
   await openTab('Map');
   const at = addMilliseconds(server.clock.now(), -35_000);
 
@@ -66,7 +66,7 @@ test("the ETA is counted from the position's time, and is shown with the schedul
   await expectText('4 min away');
   await expectText(/^Live · [345]\d s ago$/);
   await expectText(
-    `Expected ${format(addMinutes(at, 5))} · Scheduled ${format(scenario.pickup.scheduledAt)}`,
+    `Expected ${formatLocalTime(addMinutes(at, 5))} · Scheduled ${formatLocalTime(scenario.pickup.scheduledAt)}`,
   );
 });
 

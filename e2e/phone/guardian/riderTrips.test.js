@@ -96,6 +96,17 @@ describe('"Not riding" for a date range', () => {
     expect(await listPickupStates(scenario)).toEqual(['cancelled', 'cancelled', 'pending']);
   });
 
+  test('keeps its sheet open when the driver starts the trip', async () => {
+    const { driver, manifest } = await launchGuardianScenario(server);
+    await pressControl('Not riding');
+    await pressControl('One or more days');
+
+    await sendEvent(driver, manifest, { kind: 'start_manifest' });
+
+    await screen.findByText('Track Bus 4', { includeHiddenElements: true });
+    await expectText('Mark as not riding');
+  });
+
   test('can be undone from the list of trips', async () => {
     const scenario = await launchGuardianScenario(server);
     await addTodayAbsence(scenario.guardian, scenario);
@@ -148,7 +159,7 @@ describe('the list of trips', () => {
     const [arrivedAt, checkInAt, checkOutAt] = [-20, -18, -2].map((minutes) =>
       addMinutes(server.clock.now(), minutes),
     );
-    const format = (instant) => formatTime(instant, provider.organization);
+    const formatLocalTime = (instant) => formatTime(instant, provider.organization);
     await sendEvents(driver, manifest, [
       { kind: 'arrive', stopId: pickup.id, at: arrivedAt },
       { kind: 'check_in', stopId: pickup.id, at: checkInAt },
@@ -159,8 +170,12 @@ describe('the list of trips', () => {
 
     await pressControl('History');
 
-    await expectText(`Arrived ${format(arrivedAt)} · Got on ${format(checkInAt)}`);
-    await expectText(`Arrived ${format(checkOutAt)} · Got off ${format(checkOutAt)}`);
+    await expectText(
+      `Arrived ${formatLocalTime(arrivedAt)} · Got on ${formatLocalTime(checkInAt)}`,
+    );
+    await expectText(
+      `Arrived ${formatLocalTime(checkOutAt)} · Got off ${formatLocalTime(checkOutAt)}`,
+    );
   });
 
   test("lets dispatch cancel a trip from the rider's record", async () => {

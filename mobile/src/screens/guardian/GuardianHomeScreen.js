@@ -1,7 +1,7 @@
 import { getFirstName, getLocalTime, isTrackableTrip, MINUTE_MS, sortBy } from '@ridebell/domain';
 import PushPermissionCard from '../../components/alerts/PushPermissionCard';
 import IconButton from '../../components/controls/IconButton';
-import QueryContent from '../../components/feedback/QueryContent';
+import QueryStatus, { getVisibleData } from '../../components/feedback/QueryStatus';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { useServices } from '../../context/ServicesProvider';
@@ -17,8 +17,7 @@ function getGreeting(localTime) {
   return localTime < '18:00' ? 'Good afternoon' : 'Good evening';
 }
 
-function renderRiders({ items: riders }) {
-  if (riders.length === 0) return <NoRidersState />;
+function renderRiders(riders) {
   return sortBy(riders, (rider) => (isTrackableTrip(rider.nextTrip) ? 0 : 1)).map((rider) => (
     <RiderCard key={rider.id} rider={rider} />
   ));
@@ -29,6 +28,7 @@ export default function GuardianHomeScreen({ navigation }) {
   const { user, linkRequests, refetchAccount } = useSession();
   const query = useLinkedRiders();
   const now = useNow(MINUTE_MS);
+  const riders = getVisibleData(query)?.items;
 
   return (
     <Screen
@@ -52,10 +52,12 @@ export default function GuardianHomeScreen({ navigation }) {
     >
       <ScrollContent onRefresh={() => Promise.all([query.refetch(), refetchAccount()])}>
         <PushPermissionCard />
-        <QueryContent query={query}>{renderRiders}</QueryContent>
+        <QueryStatus query={query} />
+        {riders && renderRiders(riders)}
         {linkRequests.map((request) => (
           <OwnLinkRequestCard key={request.id} request={request} />
         ))}
+        {riders?.length === 0 && <NoRidersState />}
       </ScrollContent>
     </Screen>
   );

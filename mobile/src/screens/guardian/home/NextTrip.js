@@ -1,10 +1,20 @@
-import { canCancelTrip, formatTime, isTrackableTrip, SECOND_MS } from '@ridebell/domain';
+import {
+  canCancelTrip,
+  formatTime,
+  getLocalDate,
+  isTrackableTrip,
+  SECOND_MS,
+} from '@ridebell/domain';
+import { useState } from 'react';
+import PillButton from '../../../components/controls/PillButton';
 import AppText from '../../../components/display/AppText';
 import IconLine from '../../../components/display/IconLine';
 import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
 import { useTripTracking } from '../../../hooks/useTripTracking';
-import NotRidingButton from '../notRiding/NotRidingButton';
+import AbsenceSheet from '../notRiding/AbsenceSheet';
+import NotRidingSheet from '../notRiding/NotRidingSheet';
+import { useRideActions } from '../notRiding/useRideActions';
 import TrackButton from '../TrackButton';
 import TripProgress from '../TripProgress';
 import { describeKeyTime, describeTripProblem } from '../tripText';
@@ -16,12 +26,25 @@ const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 /** The body of a rider's card: the next trip's time, progress and actions. */
 export default function NextTrip({ rider, trip }) {
   const { organization } = rider;
+  const [openSheet, setOpenSheet] = useState(null);
+  const { cancelTrip, busyTripId } = useRideActions(rider);
   const tracking = useTripTracking(trip, CLOCK_INTERVAL_MS);
   const { now, stop, estimate } = tracking;
   const { caption, instant } = describeKeyTime(trip, tracking, organization);
   const problem = describeTripProblem(trip, now);
   const isLive = isTrackableTrip(trip);
-  const canCancel = canCancelTrip(trip);
+  const closeSheet = () => setOpenSheet(null);
+
+  const notRidingButton = canCancelTrip(trip) && (
+    <PillButton
+      label="Not riding"
+      accessibilityHint={rider.name}
+      variant="secondary"
+      size={isLive ? 'medium' : 'small'}
+      isBusy={busyTripId === trip.id}
+      onPress={() => setOpenSheet('choice')}
+    />
+  );
 
   return (
     <>
@@ -37,9 +60,7 @@ export default function NextTrip({ rider, trip }) {
           {isLive && stop?.state === 'pending' && (
             <EtaSummary stop={stop} estimate={estimate} organization={organization} />
           )}
-          {!isLive && canCancel && (
-            <NotRidingButton rider={rider} trip={trip} now={now} size="small" />
-          )}
+          {!isLive && notRidingButton}
         </Row>
       </Column>
       {isLive && <TripProgress trip={trip} />}
@@ -48,8 +69,25 @@ export default function NextTrip({ rider, trip }) {
       {isLive && (
         <Row gap="smallGap">
           <TrackButton rider={rider} trip={trip} fillsRow />
-          {canCancel && <NotRidingButton rider={rider} trip={trip} now={now} />}
+          {notRidingButton}
         </Row>
+      )}
+      {openSheet === 'choice' && (
+        <NotRidingSheet
+          rider={rider}
+          trip={trip}
+          now={now}
+          onChooseTrip={() => cancelTrip(trip)}
+          onChooseDates={() => setOpenSheet('absence')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'absence' && (
+        <AbsenceSheet
+          rider={rider}
+          initialDate={getLocalDate(trip.pickupAt, organization.timeZone)}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

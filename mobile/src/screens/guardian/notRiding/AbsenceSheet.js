@@ -1,7 +1,7 @@
-import { absenceInputSchema, addDays, formatDateRange, LIMITS } from '@ridebell/domain';
+import { absenceInputSchema, formatDateRange, LIMITS } from '@ridebell/domain';
 import { useController } from 'react-hook-form';
 import IconLine from '../../../components/display/IconLine';
-import DateField from '../../../components/forms/DateField';
+import DateRangeFields from '../../../components/forms/DateRangeFields';
 import SubmitButton from '../../../components/forms/SubmitButton';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import ModalSheet from '../../../components/sheets/ModalSheet';
@@ -30,9 +30,9 @@ export default function AbsenceSheet({ rider, initialDate, onClose }) {
   const start = useController({ control: form.control, name: 'startDate' });
   const end = useController({ control: form.control, name: 'endDate' });
 
-  function changeStartDate(date) {
-    start.field.onChange(date);
-    if (date > end.field.value) end.field.onChange(date);
+  function changeRange({ startDate, endDate }) {
+    start.field.onChange(startDate);
+    end.field.onChange(endDate);
   }
 
   return (
@@ -44,20 +44,12 @@ export default function AbsenceSheet({ rider, initialDate, onClose }) {
       onClose={onClose}
     >
       <ScrollContent>
-        <DateField
-          label="First day"
-          value={start.field.value}
+        <DateRangeFields
+          range={{ startDate: start.field.value, endDate: end.field.value }}
           minDate={today}
-          error={start.fieldState.error?.message}
-          onChange={changeStartDate}
-        />
-        <DateField
-          label="Last day"
-          value={end.field.value}
-          minDate={start.field.value}
-          maxDate={addDays(start.field.value, LIMITS.scheduleDays)}
-          error={end.fieldState.error?.message}
-          onChange={end.field.onChange}
+          maxDateCount={LIMITS.scheduleDays}
+          error={(start.fieldState.error ?? end.fieldState.error)?.message}
+          onChange={changeRange}
         />
         <IconLine
           icon="information-circle-outline"
