@@ -8,14 +8,12 @@ import Row from '../../../components/layout/Row';
 import { useOrganization } from '../../../context/SessionProvider';
 import { joinDetails } from '../../../utils/text';
 
-function formatOutcome({ kind, stops, peakPassengerCount, startedAt, endedAt }, organization) {
-  const times = formatTimeRange(startedAt, endedAt, organization);
-  if (kind === 'group') return joinDetails([times, formatCount(peakPassengerCount, 'rider')]);
+function formatOutcome({ kind, stops, peakPassengerCount }) {
+  if (kind === 'group') return formatCount(peakPassengerCount, 'rider');
   const [doneCount, noShowCount, cancelledCount] = ['done', 'no_show', 'cancelled'].map(
     (state) => stops.filter((stop) => stop.type === 'pickup' && stop.state === state).length,
   );
   return joinDetails([
-    times,
     `${doneCount} dropped off`,
     noShowCount > 0 && formatCount(noShowCount, 'no-show'),
     cancelledCount > 0 && `${cancelledCount} cancelled`,
@@ -35,12 +33,17 @@ export default function EndedPanel({ manifest, isLocked }) {
           size={60}
         />
         <Column gap="none" fills>
+          {isCompleted && (
+            <AppText variant="overline" tone="neutral">
+              {formatTimeRange(manifest.startedAt, manifest.endedAt, organization)}
+            </AppText>
+          )}
           <AppText variant="title" accessibilityRole="header" accessibilityLiveRegion="polite">
             {isCompleted ? 'Trip complete' : 'Trip cancelled'}
           </AppText>
           <AppText tone="neutral">
             {isCompleted
-              ? formatOutcome(manifest, organization)
+              ? formatOutcome(manifest)
               : (manifest.cancellationNote ?? 'No stops are left to serve.')}
           </AppText>
         </Column>

@@ -6,16 +6,13 @@ import Icon from '../../../components/display/Icon';
 import StatusChip from '../../../components/display/StatusChip';
 import GroupRidersSheet from '../../../components/manifests/GroupRidersSheet';
 import { spacing, touchTargets } from '../../../styles/tokens';
-import { getManifestStatusStyle } from '../../../utils/statusStyles';
 import OnboardSheet from './OnboardSheet';
 
 /** The header's chip: the count on board, or a group's size. It opens the list of those riders. */
 export default function OnboardButton({ manifest, onRecord }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { kind, isActive, onboardCount, peakPassengerCount } = manifest;
+  const { kind, onboardCount, peakPassengerCount } = manifest;
   const isGroup = kind === 'group';
-  if (!isActive && !isGroup) return <StatusChip {...getManifestStatusStyle(manifest)} />;
-
   const Sheet = isGroup ? GroupRidersSheet : OnboardSheet;
   const chipStyle = isGroup
     ? { label: formatCount(peakPassengerCount, 'rider'), tone: 'info' }

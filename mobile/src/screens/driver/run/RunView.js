@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { findNextStopGroup, formatManifestName, listStopGroups } from '@ridebell/domain';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import StatusChip from '../../../components/display/StatusChip';
 import Screen from '../../../components/layout/Screen';
 import { useServices } from '../../../context/ServicesProvider';
 import { useOrganization } from '../../../context/SessionProvider';
+import { getManifestStatusStyle } from '../../../utils/statusStyles';
 import QueueStrip from '../status/QueueStrip';
 import { useRecordEvents } from '../useRecordEvents';
 import OnboardButton from './OnboardButton';
@@ -46,7 +48,13 @@ export default function RunView({ run }) {
   return (
     <Screen
       title={formatManifestName(manifest, organization)}
-      actions={<OnboardButton manifest={manifest} onRecord={recordAndAdvance} />}
+      actions={
+        manifest.isActive || manifest.kind === 'group' ? (
+          <OnboardButton manifest={manifest} onRecord={recordAndAdvance} />
+        ) : (
+          <StatusChip {...getManifestStatusStyle(manifest)} />
+        )
+      }
       strip={<QueueStrip />}
     >
       <RunMap

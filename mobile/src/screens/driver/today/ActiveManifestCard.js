@@ -4,6 +4,7 @@ import PillButton from '../../../components/controls/PillButton';
 import ManifestProgress from '../../../components/manifests/ManifestProgress';
 import { useServices } from '../../../context/ServicesProvider';
 import { useLiveRun } from '../../../hooks/useDriverManifests';
+import { useRunAction } from '../../../hooks/useRunAction';
 import CancellationBanner from '../status/CancellationBanner';
 import SharingProblemBanner from '../status/SharingProblemBanner';
 import DriverManifestCard from './DriverManifestCard';
@@ -13,13 +14,14 @@ import NextStopTime from './NextStopTime';
 export default function ActiveManifestCard({ manifest }) {
   const navigation = useNavigation();
   const { positionPublisher } = useServices();
+  const runAction = useRunAction();
   const { id: manifestId, status, onboardCount } = manifest;
   const openManifest = () => navigation.navigate('RunManifest', { manifestId });
   const { run } = useLiveRun(manifestId);
   const nextStopGroup = run && findNextStopGroup(listStopGroups(run.manifest));
 
   function resumeManifest() {
-    positionPublisher.shareWithManifest(manifestId);
+    runAction(() => positionPublisher.shareWithManifest(manifestId));
     openManifest();
   }
 
