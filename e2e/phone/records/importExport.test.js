@@ -137,7 +137,7 @@ describe('export', () => {
   test('shares the trip log of the chosen dates', async () => {
     const { admin, manifest } = await createTripScenario(server, { leadMinutes: 24 * 60 });
     const { adapters } = await openRecordsMenuItem(admin, 'Export');
-    await pressControl('To');
+    await pressControl('Last day');
     await chooseDate(manifest.date);
 
     await pressControl('Share trip log');

@@ -2,7 +2,7 @@ import { addDays, LIMITS } from '@ridebell/domain';
 import { useState } from 'react';
 import IconLine from '../../../components/display/IconLine';
 import TimeZoneNotice from '../../../components/display/TimeZoneNotice';
-import DateField from '../../../components/forms/DateField';
+import DateRangeFields from '../../../components/forms/DateRangeFields';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import { useOrganization } from '../../../context/SessionProvider';
@@ -14,13 +14,10 @@ const DEFAULT_RANGE_DAYS = 30;
 export default function ExportScreen() {
   const { timeZone } = useOrganization();
   const today = useToday(timeZone);
-  const [startDate, setStartDate] = useState(addDays(today, 1 - DEFAULT_RANGE_DAYS));
-  const [endDate, setEndDate] = useState(today);
-
-  function changeStartDate(date) {
-    setStartDate(date);
-    if (date > endDate) setEndDate(date);
-  }
+  const [range, setRange] = useState({
+    startDate: addDays(today, 1 - DEFAULT_RANGE_DAYS),
+    endDate: today,
+  });
 
   return (
     <Screen title="Export">
@@ -35,21 +32,14 @@ export default function ExportScreen() {
         />
         <ExportCard
           exportName="trip-log"
-          fileName={`trip-log-${startDate}-to-${endDate}.csv`}
-          params={{ startDate, endDate }}
+          fileName={`trip-log-${range.startDate}-to-${range.endDate}.csv`}
+          params={range}
           icon="time"
           title="Trip log"
           subtitle="Every stop, with its scheduled time and the times that the driver recorded."
           buttonLabel="Share trip log"
         >
-          <DateField label="From" value={startDate} onChange={changeStartDate} />
-          <DateField
-            label="To"
-            value={endDate}
-            minDate={startDate}
-            maxDate={addDays(startDate, LIMITS.scheduleDays)}
-            onChange={setEndDate}
-          />
+          <DateRangeFields range={range} maxDateCount={LIMITS.scheduleDays} onChange={setRange} />
           <TimeZoneNotice timeZone={timeZone} />
         </ExportCard>
         <IconLine

@@ -9,12 +9,14 @@ import { spacing } from '../../../styles/tokens';
 import RecordListEmptyState from './RecordListEmptyState';
 import RecordRow from './RecordRow';
 
-/** A searchable list of one record type. `header` is shown only while the list is not narrowed. */
+/** A searchable list of one record type. `header` is shown only above the whole list. */
 export default function RecordList({ recordType, filters = {}, filterControls, header }) {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const query = useRecordList(recordType, { ...filters, search });
   const isFiltered = Object.values(filters).some(Boolean);
+  const isNarrowed = search !== '' || isFiltered;
+  const hasNoRecords = !isNarrowed && !query.isPlaceholderData && query.data?.items.length === 0;
 
   function openRecord({ id }) {
     if (recordType === 'rider') navigation.navigate('RiderDetail', { riderId: id });
@@ -25,11 +27,11 @@ export default function RecordList({ recordType, filters = {}, filterControls, h
     <>
       <Column gap="tinyGap" hasScreenPadding style={styles.search}>
         <SearchField label={`Search ${recordType}s`} onSearch={setSearch} />
-        {filterControls}
+        {!hasNoRecords && filterControls}
       </Column>
       <QueryList
         query={query}
-        header={search === '' && !isFiltered && header}
+        header={Boolean(query.data) && !isNarrowed && header}
         renderRow={(record) => (
           <RecordRow recordType={recordType} record={record} onPress={() => openRecord(record)} />
         )}
