@@ -4,9 +4,20 @@ import Row from '../layout/Row';
 import DateField from './DateField';
 import FieldMessage from './FieldMessage';
 
-/** Two date fields for a `range`, `{ startDate, endDate }`, of at most `maxDateCount` dates. */
-export default function DateRangeFields({ range, minDate, maxDateCount, error, onChange }) {
+/**
+ * Two date fields for a `range`, `{ startDate, endDate }`, of at most `maxDateCount` dates. With
+ * `isStacked`, each has its own row and shows the year.
+ */
+export default function DateRangeFields({
+  range,
+  minDate,
+  maxDateCount,
+  isStacked = false,
+  error,
+  onChange,
+}) {
   const { startDate, endDate } = range;
+  const Layout = isStacked ? Column : Row;
   const getMaxEndDate = (date) => addDays(date, maxDateCount - 1);
 
   function changeStartDate(date) {
@@ -16,9 +27,9 @@ export default function DateRangeFields({ range, minDate, maxDateCount, error, o
 
   return (
     <Column gap="tinyGap">
-      <Row gap="smallGap">
+      <Layout gap="smallGap">
         <DateField
-          isCompact
+          isCompact={!isStacked}
           label="First day"
           value={startDate}
           minDate={minDate}
@@ -26,7 +37,7 @@ export default function DateRangeFields({ range, minDate, maxDateCount, error, o
           onChange={changeStartDate}
         />
         <DateField
-          isCompact
+          isCompact={!isStacked}
           label="Last day"
           value={endDate}
           minDate={startDate}
@@ -34,7 +45,7 @@ export default function DateRangeFields({ range, minDate, maxDateCount, error, o
           isInvalid={Boolean(error)}
           onChange={(date) => onChange({ startDate, endDate: date })}
         />
-      </Row>
+      </Layout>
       <FieldMessage error={error} />
     </Column>
   );

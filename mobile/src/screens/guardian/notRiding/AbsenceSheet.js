@@ -45,6 +45,7 @@ export default function AbsenceSheet({ rider, initialDate, onClose }) {
     >
       <ScrollContent>
         <DateRangeFields
+          isStacked
           range={{ startDate: start.field.value, endDate: end.field.value }}
           minDate={today}
           maxDateCount={LIMITS.scheduleDays}

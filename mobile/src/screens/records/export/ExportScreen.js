@@ -39,7 +39,12 @@ export default function ExportScreen() {
           subtitle="Every stop, with its scheduled time and the times that the driver recorded."
           buttonLabel="Share trip log"
         >
-          <DateRangeFields range={range} maxDateCount={LIMITS.scheduleDays} onChange={setRange} />
+          <DateRangeFields
+            isStacked
+            range={range}
+            maxDateCount={LIMITS.scheduleDays}
+            onChange={setRange}
+          />
           <TimeZoneNotice timeZone={timeZone} />
         </ExportCard>
         <IconLine

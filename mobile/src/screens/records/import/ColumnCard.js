@@ -37,6 +37,6 @@ export default function ColumnCard({ column: { header, sampleValues }, fieldLabe
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: spacing.gap },
-  header: { flex: 1 },
+  header: { flex: 1, marginRight: spacing.smallGap },
   field: { maxWidth: '55%', textAlign: 'right' },
 });

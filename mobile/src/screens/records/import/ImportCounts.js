@@ -1,4 +1,5 @@
 import { formatCount } from '@ridebell/domain';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/display/AppText';
 import IconLine from '../../../components/display/IconLine';
 import Card from '../../../components/layout/Card';
@@ -16,21 +17,16 @@ export default function ImportCounts({ report }) {
   const counts = { create: createdCount, update: updatedCount, unchanged: unchangedCount };
   return (
     <Card>
-      <Row gap="tinyGap">
+      <Row gap="card" wraps>
         {Object.entries(IMPORT_ACTION_STYLES).map(([action, { label, tone }]) => (
           <Column
             key={action}
             gap="none"
-            fills
             accessible
             accessibilityLabel={`${label}: ${counts[action]}`}
+            style={styles.count}
           >
-            <AppText
-              variant="title"
-              tone={counts[action] > 0 ? tone : 'neutral'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <AppText variant="title" tone={counts[action] > 0 ? tone : 'neutral'}>
               {counts[action].toLocaleString('en-US')}
             </AppText>
             <AppText variant="caption" tone="neutral">
@@ -52,3 +48,7 @@ export default function ImportCounts({ report }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1 },
+});
