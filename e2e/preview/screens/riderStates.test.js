@@ -64,6 +64,14 @@ async function holdRequests(context, url) {
   };
 }
 
+/** Makes the app refetch. A press on Retry would race with the refetch after a socket reconnection. */
+function returnToForeground(page) {
+  return page.evaluate(() => {
+    globalThis.previewAdapters.appState.setForeground(false);
+    globalThis.previewAdapters.appState.setForeground(true);
+  });
+}
+
 for (const { title, role, screens } of SCREEN_SEQUENCES) {
   test(`the loading, error and offline states of ${title}`, async ({
     browser,
@@ -84,7 +92,7 @@ for (const { title, role, screens } of SCREEN_SEQUENCES) {
       await captureScreen(page, `${name}-error`, 'Retry');
 
       await context.unroute(url);
-      await pressControl(page, 'Retry');
+      await returnToForeground(page);
       await expectText(page, loadedText);
       await context.setOffline(true);
       await captureScreen(page, `${name}-offline`, /offline/i);

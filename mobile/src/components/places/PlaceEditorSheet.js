@@ -43,6 +43,19 @@ export default function PlaceEditorSheet({
     onClose();
   }
 
+  const footer = (
+    <>
+      {form.isPinOutdated && (
+        <Banner
+          tone="accent"
+          title="Set the pin again"
+          action={{ label: 'Keep old pin', onPress: form.keepPin }}
+        />
+      )}
+      <SubmitButton form={form} label={isAddressFixed ? 'Save pin' : 'Save place'} />
+    </>
+  );
+
   return (
     <>
       <ModalSheet
@@ -50,7 +63,7 @@ export default function PlaceEditorSheet({
         subtitle={subtitle}
         isTall
         hasUnsavedChanges={form.isDirty}
-        footer={<SubmitButton form={form} label={isAddressFixed ? 'Save pin' : 'Save place'} />}
+        footer={footer}
         onClose={onClose}
       >
         {/* On iOS, a drag on a Google map also scrolls any scroll view that contains it. */}
@@ -70,13 +83,6 @@ export default function PlaceEditorSheet({
                 nextField="label"
                 onChangeText={form.enterAddress}
               />
-              {form.isPinOutdated && (
-                <Banner
-                  tone="accent"
-                  title="Set the pin again"
-                  action={{ label: 'Keep old pin', onPress: form.keepPin }}
-                />
-              )}
               <FormTextField
                 form={form}
                 name="label"
@@ -114,5 +120,5 @@ export default function PlaceEditorSheet({
 
 const styles = StyleSheet.create({
   // The keyboard takes its space from the map once the fields are at `minHeight`.
-  fields: { flexBasis: 230, flexGrow: 3, minHeight: 130 },
+  fields: { flexBasis: 230, flexGrow: 3, minHeight: 108 },
 });

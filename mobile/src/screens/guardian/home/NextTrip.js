@@ -6,6 +6,7 @@ import {
   SECOND_MS,
 } from '@ridebell/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import PillButton from '../../../components/controls/PillButton';
 import AppText from '../../../components/display/AppText';
 import IconLine from '../../../components/display/IconLine';
@@ -43,6 +44,7 @@ export default function NextTrip({ rider, trip }) {
       size={isLive ? 'medium' : 'small'}
       isBusy={busyTripId === trip.id}
       onPress={() => setOpenSheet('choice')}
+      style={isLive && styles.liveButton}
     />
   );
 
@@ -67,8 +69,8 @@ export default function NextTrip({ rider, trip }) {
       {Boolean(problem) && <IconLine icon="warning" tone="accent" text={problem} />}
       <LatestEventLine rider={rider} now={now} />
       {isLive && (
-        <Row gap="smallGap">
-          <TrackButton rider={rider} trip={trip} fillsRow />
+        <Row gap="smallGap" wraps>
+          <TrackButton rider={rider} trip={trip} style={styles.liveButton} />
           {notRidingButton}
         </Row>
       )}
@@ -92,3 +94,7 @@ export default function NextTrip({ rider, trip }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  liveButton: { flexGrow: 1, flexShrink: 1 },
+});

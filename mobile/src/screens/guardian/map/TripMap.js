@@ -29,14 +29,15 @@ function calculateDistanceLevel(position, stop) {
 /** A rider's next stop and, while the trip is in progress, its vehicle. `riderChips` and `queryStatus` are elements. */
 export default function TripMap({ rider, trip, riderChips, queryStatus }) {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [recenterCount, setRecenterCount] = useState(0);
   const [hasMapFailed, setHasMapFailed] = useState(false);
   const tracking = useTripTracking(trip, SECOND_MS);
   const { now, stop, position, estimate } = tracking;
   const problem = describeTripProblem(trip, now);
   const distanceLevel = position && calculateDistanceLevel(position, stop ?? trip.stops.at(-1));
-  const sheetHeight = riderChips ? SHEET_HEIGHT_WITH_CHIPS : SHEET_HEIGHT;
+  const sheetHeight =
+    (riderChips ? SHEET_HEIGHT_WITH_CHIPS : SHEET_HEIGHT) * Math.max(1, fontScale);
   const safeHeight = height - insets.top - insets.bottom;
 
   return (
