@@ -72,7 +72,7 @@ export function createRideStops(riderName, pickupTime, dropoffTime, overrides) {
 }
 
 /** Orders stops and gives them the state fields of saved stops. */
-export function createSavedStops(stops) {
+function createSavedStops(stops) {
   return sortStops(stops).map((stop) => ({ ...PENDING_STOP_FIELDS, eventHistory: [], ...stop }));
 }
 

@@ -5,7 +5,7 @@ import { pino } from 'pino';
 const DATA_EXCEPTION_PATTERN = /^22/;
 
 /** Keeps an error's type, code and stack frames, and omits query parameters and row values. */
-export function serializeError(error) {
+function serializeError(error) {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return {
     type: cause.constructor.name,

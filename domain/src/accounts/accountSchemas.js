@@ -24,7 +24,7 @@ const newPasswordSchema = enteredPasswordSchema.min(
 const displayNameSchema = createRequiredTextSchema('Name');
 
 /** Removes the case, spaces and hyphens that people add when they type or paste a code. */
-export function normalizeCode(text) {
+function normalizeCode(text) {
   return normalizePastedText(text).replace(/[\s-]/g, '').toUpperCase();
 }
 

@@ -28,7 +28,6 @@ export const GROUP_STATUSES = [
   'other',
 ];
 export const STOP_TYPES = ['pickup', 'dropoff'];
-export const STOP_STATES = ['pending', 'arrived', 'onboard', 'done', 'no_show', 'cancelled'];
 export const OPEN_STOP_STATES = ['pending', 'arrived'];
 export const FINAL_STOP_STATES = ['done', 'no_show', 'cancelled'];
 

@@ -79,10 +79,6 @@ export function resolveLocalTime(date, localTime, timeZone) {
   return toInstant([withEarlierOffset, withLaterOffset].find(isMatch) ?? withEarlierOffset);
 }
 
-export function isSkippedLocalTime(date, localTime, timeZone) {
-  return getLocalTime(resolveLocalTime(date, localTime, timeZone), timeZone) !== localTime;
-}
-
 export function addDays(date, dayCount) {
   return addMilliseconds(date, dayCount * DAY_MS).slice(0, 10);
 }

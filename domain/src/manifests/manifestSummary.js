@@ -2,8 +2,8 @@ import { isFinishedStop, isOpenStop, listDistinct, listRides } from '../common/i
 import { calculatePeakOccupancy } from './occupancy.js';
 import { calculateSpan } from './spans.js';
 
-export const UNSTARTED_STATUSES = ['draft', 'scheduled'];
-export const ENDED_STATUSES = ['completed', 'cancelled'];
+const UNSTARTED_STATUSES = ['draft', 'scheduled'];
+const ENDED_STATUSES = ['completed', 'cancelled'];
 
 export function isUnstartedManifest(manifest) {
   return UNSTARTED_STATUSES.includes(manifest.status);

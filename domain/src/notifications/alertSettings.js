@@ -2,7 +2,7 @@
 export const ALERT_CHANNEL_ID = 'trip-alerts';
 
 export const APPROACH_THRESHOLD_OPTIONS = [2, 5, 10];
-export const DEFAULT_APPROACH_THRESHOLD_MINUTES = 5;
+const DEFAULT_APPROACH_THRESHOLD_MINUTES = 5;
 
 /** The kinds whose push a guardian or rider can mute, per rider. */
 export const RIDER_MUTABLE_KINDS = [

@@ -16,7 +16,8 @@ import {
 } from '../../test/builders.js';
 import { addDays, listDates } from '../common/index.js';
 import { calculateSpan } from '../manifests/index.js';
-import { classifyResources, findAlternativeResource } from './availability.js';
+import { findAlternativeResource } from './alternativeResources.js';
+import { classifyResources } from './availability.js';
 import { findResourceConflicts } from './resourceConflicts.js';
 
 const CAR = createVehicle('Car', { capacity: 1 });

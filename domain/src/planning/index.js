@@ -1,4 +1,5 @@
 export * from './addRiderStops.js';
+export * from './alternativeResources.js';
 export * from './availability.js';
 export * from './copyStops.js';
 export * from './dayTimeline.js';

@@ -10,8 +10,9 @@ import { listStopsOnWeekday } from '../schedules/index.js';
 // own. Riders who never travel on the same weekday must not be checked against each other.
 
 function listWeekdayManifests(manifest) {
-  if (!manifest.weekdays?.length || !manifest.stops.some((stop) => stop.weekdays))
+  if (!manifest.weekdays?.length || !manifest.stops.some((stop) => stop.weekdays)) {
     return [manifest];
+  }
   const stopLists = manifest.weekdays
     .map((weekday) => listStopsOnWeekday(manifest, weekday))
     .filter((stops) => stops.length > 0);

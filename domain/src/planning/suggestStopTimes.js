@@ -75,8 +75,9 @@ function mapPreviousDropoffs(stops) {
   for (const riderStops of groupBy(stops, (stop) => stop.riderId ?? null).values()) {
     riderStops.forEach((stop, index) => {
       const previousStop = riderStops[index - 1];
-      if (isPickup(stop) && previousStop?.type === 'dropoff')
+      if (isPickup(stop) && previousStop?.type === 'dropoff') {
         dropoffByPickup.set(stop, previousStop);
+      }
     });
   }
   return dropoffByPickup;
@@ -95,8 +96,9 @@ function calculateOffsets(stops, travelOptions) {
   };
   let offset = 0;
   visits.forEach((visit, index) => {
-    if (index > 0)
+    if (index > 0) {
       offset += estimateLegMinutes(visits[index - 1].place, visit.place, travelOptions);
+    }
     offset = Math.max(offset, ...visit.stops.map(getEarliestOffset));
     for (const stop of visit.stops) offsetByStop.set(stop, offset);
   });

@@ -1,6 +1,7 @@
 import { formatCount, formatPlace } from '../common/index.js';
 import { validateManifest } from '../manifests/index.js';
-import { classifyResources, findAlternativeResource } from './availability.js';
+import { findAlternativeResource } from './alternativeResources.js';
+import { classifyResources } from './availability.js';
 import { isRepeatingPlan } from './plans.js';
 import { validateRepeatingManifest } from './repeatingManifests.js';
 import { findRepetitionError } from './repetition.js';

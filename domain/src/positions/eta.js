@@ -15,7 +15,7 @@ export function appendSpeedSample(speeds, speed) {
   return [...speeds, speed].slice(-SPEED_SAMPLE_COUNT);
 }
 
-export function calculateAverageSpeed(speeds) {
+function calculateAverageSpeed(speeds) {
   const totalSpeed = speeds.reduce((sum, speed) => sum + speed, 0);
   return Math.max(MIN_SPEED_METERS_PER_SECOND, totalSpeed / Math.max(1, speeds.length));
 }
@@ -43,7 +43,7 @@ function isSamePoint(first, second) {
  * Returns the Set of open stops that the driver passed over: those at an earlier place than the
  * stop visited last, and the dropoffs of such pickups.
  */
-export function findSkippedStops(stops) {
+function findSkippedStops(stops) {
   const lastVisitedStop = findLastVisitedStop(stops);
   if (!lastVisitedStop) return new Set();
   const skippedStops = new Set(

@@ -1,6 +1,6 @@
 import { addMinutes, getMinutesBetween, getSecondsBetween } from '../common/index.js';
 
-export const MAX_POSITION_AGE_SECONDS = 60;
+const MAX_POSITION_AGE_SECONDS = 60;
 const MAX_CLOCK_SKEW_MINUTES = 5;
 const SHARING_TIMEOUT_MINUTES = 4 * 60;
 

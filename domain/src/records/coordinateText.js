@@ -1,4 +1,5 @@
 import { hasCoordinates, normalizePastedText } from '../common/index.js';
+import { isPlausiblePoint } from '../positions/index.js';
 
 // Six decimals of a degree are about 0.1 m.
 const COORDINATE_DECIMAL_COUNT = 6;
@@ -83,8 +84,7 @@ export function parseDegrees(text, axis) {
 export function parseCoordinates(text) {
   const plainText = normalizePastedText(text);
   const point = isMapUrl(plainText) ? parseMapUrl(plainText) : parsePair(plainText);
-  if (!hasCoordinates(point) || (point.lat === 0 && point.lng === 0)) return null;
-  return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+  return point && isPlausiblePoint(point) ? point : null;
 }
 
 /** Formats a pin without rounding, so that it parses to the same place. Without a pin, returns ''. */

@@ -52,9 +52,9 @@ export function listScheduleCalendar(schedule, manifests, closures) {
   for (const date of listScheduleDates({ ...schedule, excludedDates: [] })) {
     if (servedDates.has(date)) continue;
     const closure = closures.find((candidate) => candidate.date === date);
-    if (schedule.excludedDates.includes(date))
+    if (schedule.excludedDates.includes(date)) {
       entries.push({ id: date, date, exception: 'excluded' });
-    else if (closure) entries.push({ id: date, date, exception: 'closed', note: closure.note });
+    } else if (closure) entries.push({ id: date, date, exception: 'closed', note: closure.note });
   }
   return sortBy(entries, (entry) => entry.date);
 }

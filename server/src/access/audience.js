@@ -6,7 +6,7 @@ import {
   listManifestRiderIds,
 } from '@ridebell/domain';
 import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../db/queryHelpers.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { organizations } from '../db/schema/index.js';
 
 const MEMBERS_SQL = sql`(

@@ -25,3 +25,11 @@ export function requireRole({ database }, roles) {
     next();
   };
 }
+
+/** Sets `request.actor` to the result of `authorizeResource(database, user, id)` for the route's `:id`. */
+export function requireResourceAccess({ database }, authorizeResource) {
+  return async (request, _response, next) => {
+    request.actor = await authorizeResource(database, request.user, request.params.id);
+    next();
+  };
+}

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../db/queryHelpers.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { memberships, organizations } from '../db/schema/index.js';
 import { createForbiddenError, createNotFoundError } from '../http/errors.js';
 

@@ -1,6 +1,6 @@
 import { canServeLinkedUsers, DISPATCH_ROLES } from '@ridebell/domain';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../db/queryHelpers.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { memberships, organizations, riders } from '../db/schema/index.js';
 import { requireResource } from '../http/errors.js';
 import { createServiceUnavailableError } from './manifestAccess.js';

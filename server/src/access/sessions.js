@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS, getMinutesBetween } from '@ridebell/domain';
 import { eq, sql } from 'drizzle-orm';
-import { defineBatchedLookup } from '../db/queryHelpers.js';
+import { defineBatchedLookup } from '../db/preparedQueries.js';
 import { sessions, users } from '../db/schema/index.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;

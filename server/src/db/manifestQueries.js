@@ -1,6 +1,7 @@
 import { groupBy, indexById, listDistinct } from '@ridebell/domain';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
-import { definePreparedQuery, isAnyOf } from './queryHelpers.js';
+import { isAnyOf } from './conditions.js';
+import { definePreparedQuery } from './preparedQueries.js';
 import { drivers, manifests, riders, stops, vehicles } from './schema/index.js';
 
 // A manifest summary is a manifests row with its `driver` and `vehicle`. A manifest is a summary

@@ -1,11 +1,11 @@
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   buildBulkInsert,
   buildInput,
-  definePreparedQuery,
+  buildUpsertAssignments,
   serializeInput,
-} from './queryHelpers.js';
+} from './bulkInserts.js';
+import { definePreparedQuery } from './preparedQueries.js';
 
 // A write holds rows for one table. Several writes run as the WITH clauses of one statement, which
 // takes one round trip and is atomic. Foreign keys are checked at its end, so order does not matter.
@@ -32,13 +32,11 @@ export function defineInsertWrite(table) {
 
 /** Returns `(rows) => write`, which inserts complete rows or replaces those with the same `id`. */
 export function defineUpsertWrite(table) {
-  const assignments = Object.keys(getTableColumns(table))
-    .filter((key) => key !== 'id')
-    .map((key) => [key, sql.raw(`excluded."${toSnakeCase(key)}"`)]);
+  const updatedKeys = Object.keys(getTableColumns(table)).filter((key) => key !== 'id');
   return defineWrite(`upsert_${getTableName(table)}`, getTableColumns(table), (database, input) =>
     buildBulkInsert(database, table, input).onConflictDoUpdate({
       target: table.id,
-      set: Object.fromEntries(assignments),
+      set: buildUpsertAssignments(updatedKeys),
     }),
   );
 }

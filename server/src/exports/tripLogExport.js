@@ -8,7 +8,7 @@ import {
 } from '@ridebell/domain';
 import { and, between, eq, isNull } from 'drizzle-orm';
 import { iterateBatches } from '../db/batches.js';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { clients, drivers, manifests, riders, stops, vehicles } from '../db/schema/index.js';
 import { createFieldError } from '../http/errors.js';
 

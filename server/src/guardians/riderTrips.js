@@ -13,8 +13,8 @@ import {
 } from '@ridebell/domain';
 import { and, eq, getTableColumns, gte, isNull, not, or, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import { isAnyOf } from '../db/conditions.js';
 import { selectManifestSummaries } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { manifests, stops } from '../db/schema/index.js';
 import { definePageSelection, definePagination } from '../http/pagination.js';
 import { listsAnyGroupRider } from '../manifests/manifestConditions.js';

@@ -1,5 +1,6 @@
 import { absenceInputSchema, listQuerySchema } from '@ridebell/domain';
 import { z } from 'zod';
+import { requireResourceAccess } from '../access/middleware.js';
 import { authorizeRider } from '../access/riderAccess.js';
 import { parseInput } from '../http/parseInput.js';
 import { createRouter } from '../http/router.js';
@@ -13,11 +14,7 @@ const tripQuerySchema = listQuerySchema.extend({
 
 export function createGuardianRouter(context) {
   const router = createRouter();
-
-  async function requireRiderAccess(request, _response, next) {
-    request.actor = await authorizeRider(context.database, request.user, request.params.id);
-    next();
-  }
+  const requireRiderAccess = requireResourceAccess(context, authorizeRider);
 
   router.get('/me/riders', async ({ user }, response) => {
     response.json(await listRiderCards(context, user.id));

@@ -1,5 +1,5 @@
 import { listDistinct } from '@ridebell/domain';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { sessions } from '../db/schema/index.js';
 
 /**

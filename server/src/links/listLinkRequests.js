@@ -2,7 +2,7 @@ import { idSchema, instantSchema, normalizeSearchText } from '@ridebell/domain';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { linkRequests, riders, users } from '../db/schema/index.js';
 import { definePagination } from '../http/pagination.js';
-import { CONTACT_COLUMNS } from '../organizations/memberships.js';
+import { CONTACT_COLUMNS } from '../organizations/manageMembers.js';
 import { isRecordOf } from '../records/recordQueries.js';
 
 const MAX_SUGGESTED_RIDERS = 3;

@@ -1,6 +1,6 @@
 import { canServeLinkedUsers } from '@ridebell/domain';
 import { and, arrayContains, eq, getTableColumns, ne } from 'drizzle-orm';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { guardianLinks, memberships, notifications, riders, users } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { createNotFoundError, HttpError, requireResource } from '../http/errors.js';
@@ -8,7 +8,8 @@ import { createSinglePage } from '../http/pagination.js';
 import { discardPushes } from '../notifications/delivery/pushOutbox.js';
 import { createLinkApprovalMessage } from '../notifications/messages/noticeMessages.js';
 import { storeAlerts } from '../notifications/storeAlerts.js';
-import { activateMembership, CONTACT_COLUMNS } from '../organizations/memberships.js';
+import { CONTACT_COLUMNS } from '../organizations/manageMembers.js';
+import { activateMembership } from '../organizations/memberships.js';
 import { assertAcceptsLinks } from '../organizations/subscription.js';
 import { invalidateSnapshots } from '../realtime/changeChannel.js';
 import { isRecordOf } from '../records/recordQueries.js';

@@ -8,7 +8,7 @@ import {
   listManifestRiderIds,
 } from '@ridebell/domain';
 import { and, gte } from 'drizzle-orm';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { absences } from '../db/schema/index.js';
 
 // An absence cancels a pickup through a `cancel_stop` entry in its `eventHistory` that carries the

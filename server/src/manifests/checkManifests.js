@@ -9,7 +9,7 @@ import {
   summarizeManifest,
 } from '@ridebell/domain';
 import { and, not, or } from 'drizzle-orm';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { manifests } from '../db/schema/index.js';
 import { HttpError } from '../http/errors.js';
 import { IS_RESERVING, overlapsPeriod } from './manifestConditions.js';

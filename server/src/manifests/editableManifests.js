@@ -1,7 +1,7 @@
 import { isUnstartedManifest } from '@ridebell/domain';
 import { and, eq } from 'drizzle-orm';
+import { isAnyOf } from '../db/conditions.js';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { manifests } from '../db/schema/index.js';
 import { createNotFoundError, HttpError } from '../http/errors.js';
 import { formatManifestList } from './checkManifests.js';

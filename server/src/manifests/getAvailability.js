@@ -1,7 +1,7 @@
 import { findResourceConflicts, indexById, listDistinct } from '@ridebell/domain';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { isAnyOf } from '../db/conditions.js';
 import { MANIFEST_DRIVER_COLUMNS, MANIFEST_VEHICLE_COLUMNS } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { drivers, manifests, vehicles } from '../db/schema/index.js';
 import { RESERVATION_COLUMNS } from './checkManifests.js';
 import { IS_RESERVING } from './manifestConditions.js';

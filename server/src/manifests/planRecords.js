@@ -1,11 +1,11 @@
 import { indexById, listDistinct } from '@ridebell/domain';
 import { and, eq } from 'drizzle-orm';
+import { isAnyOf } from '../db/conditions.js';
 import {
   MANIFEST_DRIVER_COLUMNS,
   MANIFEST_RIDER_COLUMNS,
   MANIFEST_VEHICLE_COLUMNS,
 } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { drivers, riders, vehicles } from '../db/schema/index.js';
 import { createFieldError } from '../http/errors.js';
 
@@ -15,8 +15,9 @@ const RESOURCE_TYPES = {
 };
 
 function assertRecordExists(row, recordType, field) {
-  if (!row)
+  if (!row) {
     throw createFieldError(404, 'not_found', field, `This ${recordType} is not in your records.`);
+  }
   if (row.deletedAt) {
     const message = `${row.record.name ?? row.record.label} was deleted from your records.`;
     throw createFieldError(422, 'record_deleted', field, message);

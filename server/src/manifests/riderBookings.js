@@ -9,7 +9,7 @@ import {
   listRiderPeriods,
 } from '@ridebell/domain';
 import { and, between, eq, isNull, ne } from 'drizzle-orm';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { manifests, stops } from '../db/schema/index.js';
 import {
   IS_SCHEDULED_OR_RUNNING,

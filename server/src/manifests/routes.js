@@ -24,7 +24,7 @@ import {
   serializeManifestSummary,
   serializeStaffManifest,
 } from '../access/manifestViews.js';
-import { requireRole } from '../access/middleware.js';
+import { requireResourceAccess, requireRole } from '../access/middleware.js';
 import { createSinglePage } from '../http/pagination.js';
 import { parseInput } from '../http/parseInput.js';
 import { createRouter } from '../http/router.js';
@@ -64,15 +64,7 @@ const driverQuerySchema = dateRangeQuerySchema
 export function createManifestRouter(context) {
   const router = createRouter();
   const requireDispatch = requireRole(context, DISPATCH_ROLES);
-
-  async function requireManifestDispatch(request, _response, next) {
-    request.actor = await authorizeManifestDispatch(
-      context.database,
-      request.user,
-      request.params.id,
-    );
-    next();
-  }
+  const requireManifestDispatch = requireResourceAccess(context, authorizeManifestDispatch);
 
   async function serializeWithWarnings(manifest, { organization }) {
     return {

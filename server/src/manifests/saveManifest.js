@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listDistinct, matchStops } from '@ridebell/domain';
+import { isAnyOf } from '../db/conditions.js';
 import { loadManifest } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { stops } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { assertCurrentVersion, createIdConflictError } from '../http/errors.js';

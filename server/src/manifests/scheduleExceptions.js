@@ -1,5 +1,5 @@
 import { indexById, listDistinct } from '@ridebell/domain';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { schedules } from '../db/schema/index.js';
 import { commitPlanChanges } from './commitChanges.js';
 import { haveSamePlannedStops } from './manifestPlan.js';

@@ -3,7 +3,7 @@ import { listManifestRiderIds } from '@ridebell/domain';
 import { HttpError } from '../http/errors.js';
 import { createAnnouncementMessage } from './messages/noticeMessages.js';
 import { listRecipientRiders, listRecipients } from './recipients.js';
-import { storeTimedAlerts } from './storeTimedAlerts.js';
+import { storeUniqueAlerts } from './storeUniqueAlerts.js';
 
 /** Sends dispatch's message to a manifest's linked users and driver, once per `id`. */
 export async function sendAnnouncement(
@@ -37,6 +37,6 @@ export async function sendAnnouncement(
         ),
     };
   });
-  await storeTimedAlerts(context, candidates);
+  await storeUniqueAlerts(context, candidates);
   return { id, message, recipientCount: recipients.length };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { indexById, listDistinct } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { defineBatchedLookup } from '../db/queryHelpers.js';
+import { defineBatchedLookup } from '../db/preparedQueries.js';
 import { notifications, riders } from '../db/schema/index.js';
 import { defineInsertWrite, executeWrites } from '../db/writes.js';
 import { createPushWrite } from './delivery/pushOutbox.js';

@@ -22,7 +22,7 @@ import {
   resendInvitation,
   revokeInvitation,
 } from './invitations.js';
-import { changeStaffRole, deleteMembership, listMembers } from './memberships.js';
+import { changeStaffRole, deleteMembership, listMembers } from './manageMembers.js';
 import { createOrganization, rotateInviteCode, updateOrganization } from './saveOrganization.js';
 import { redeemReceipt } from './subscription.js';
 

@@ -1,6 +1,7 @@
 import { appendSpeedSample, SECOND_MS, SPEED_SAMPLE_COUNT } from '@ridebell/domain';
 import { desc, eq, sql } from 'drizzle-orm';
-import { defineBulkInsert, definePreparedQuery } from '../db/queryHelpers.js';
+import { defineBulkInsert } from '../db/bulkInserts.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { positions } from '../db/schema/index.js';
 
 const FLUSH_DELAY_MS = SECOND_MS;
@@ -26,7 +27,7 @@ export function advanceTrack(track, position) {
 
 /**
  * Keeps each manifest's track, `{ position, speeds, alertLevels }`, in memory, and inserts positions
- * in one batch per second. `alertLevels` caches the levels that `storeTimedAlerts` has recorded.
+ * in one batch per second. `alertLevels` caches the levels that `storeUniqueAlerts` has recorded.
  */
 export function createPositionStore({ database, logger }) {
   let tracks = new Map();
@@ -63,8 +64,9 @@ export function createPositionStore({ database, logger }) {
     flushPositions,
 
     getTrack(manifestId) {
-      if (!tracks.has(manifestId))
+      if (!tracks.has(manifestId)) {
         tracks.set(manifestId, idleTracks.get(manifestId) ?? loadTrack(manifestId));
+      }
       return tracks.get(manifestId);
     },
 

@@ -47,20 +47,22 @@ export async function recordPositions(context, userId, manifestId, positions) {
   const newPositions = [];
   for (const { lat, lng, heading, speed, at } of sortBy(positions, (position) => position.at)) {
     const position = { manifestId, driverId, lat, lng, heading, speed, at };
-    if (isPlausiblePosition(position, now) && advanceTrack(track, position))
+    if (isPlausiblePosition(position, now) && advanceTrack(track, position)) {
       newPositions.push(position);
+    }
   }
   if (newPositions.length === 0) return;
 
   const etas = publishTrack(context, snapshot, track);
   positionStore.queuePositions(newPositions);
   realtime.sendToOtherProcesses('position', { position: track.position, speeds: track.speeds });
-  if (etas.length > 0)
+  if (etas.length > 0) {
     await sendTimedAlerts(
       context,
       track,
       listPositionCandidates(snapshot, track.position, etas, now),
     );
+  }
 }
 
 /** Applies a position that another server process recorded. */

@@ -1,6 +1,6 @@
 import { listManifestRiderIds } from '@ridebell/domain';
 import { loadSnapshot } from '../access/manifestAccess.js';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { manifests } from '../db/schema/index.js';
 
 function listDependencyIds({ manifest, audience }) {

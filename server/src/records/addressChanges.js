@@ -1,6 +1,6 @@
-import { getLocalDate, groupBy, hasCoordinates, isSamePlace } from '@ridebell/domain';
+import { getLocalDate, groupBy, hasCoordinates, isSamePlace, RIDER_PLACES } from '@ridebell/domain';
 import { and, eq, gte, inArray, isNull } from 'drizzle-orm';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { manifests, riders, stops } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { HttpError } from '../http/errors.js';
@@ -9,7 +9,6 @@ import { CAN_STILL_RUN } from '../manifests/manifestConditions.js';
 import { requireRecord } from './recordQueries.js';
 import { lockFutureManifests, updateRiderSchedules } from './riderPlans.js';
 
-const PLACE_FIELDS = ['defaultPickup', 'defaultDropoff'];
 // A cancelled stop moves too, because it can be restored.
 const MOVABLE_STOP_STATES = ['pending', 'cancelled'];
 
@@ -21,7 +20,7 @@ function isReplacedBy(place, currentPlace) {
 }
 
 function listReplacedPlaces({ before, after }) {
-  const previousPlaces = PLACE_FIELDS.map((field) => ({ field, place: before[field] }));
+  const previousPlaces = RIDER_PLACES.map(({ field }) => ({ field, place: before[field] }));
   return [...(before.formerPlaces ?? []), ...previousPlaces].filter(({ field, place }) =>
     isReplacedBy(place, after[field]),
   );

@@ -1,6 +1,6 @@
 import { addDays, getLocalDate } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { matchesSearch } from '../db/queryHelpers.js';
+import { matchesSearch } from '../db/conditions.js';
 import { createSinglePage } from '../http/pagination.js';
 
 const GROUP_STOP_LOOKBACK_DAYS = 366;

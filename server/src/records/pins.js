@@ -1,7 +1,7 @@
 import { createTextSchema, hasCoordinates, isSamePlace, LIMITS } from '@ridebell/domain';
 import { and, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { isAnyOf, matchesSearch } from '../db/queryHelpers.js';
+import { isAnyOf, matchesSearch } from '../db/conditions.js';
 import { riders } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { createNotFoundError } from '../http/errors.js';

@@ -1,6 +1,6 @@
 import { createTextSchema, idSchema, LIMITS, normalizeSearchText } from '@ridebell/domain';
 import { and, eq, isNull } from 'drizzle-orm';
-import { containsText } from '../db/queryHelpers.js';
+import { containsText } from '../db/conditions.js';
 import { requireResource } from '../http/errors.js';
 import { definePagination } from '../http/pagination.js';
 
@@ -15,7 +15,7 @@ export function createSearchFields({ name, label, plate, licenseNo, contactEmail
   };
 }
 
-export function serializeRecord({ sortKey, searchText, deletedAt, ...record }) {
+function serializeRecord({ sortKey, searchText, deletedAt, ...record }) {
   return record;
 }
 

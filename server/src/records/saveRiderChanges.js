@@ -1,8 +1,7 @@
 import { indexById, riderSchema } from '@ridebell/domain';
-import { sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import { iterateBatches } from '../db/batches.js';
-import { buildBulkInsert, definePreparedQuery, serializeRows } from '../db/queryHelpers.js';
+import { buildBulkInsert, buildUpsertAssignments, serializeRows } from '../db/bulkInserts.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { riders } from '../db/schema/index.js';
 import { isEffectiveChange } from '../manifests/commitChanges.js';
 import { invalidateSnapshots } from '../realtime/changeChannel.js';
@@ -22,9 +21,7 @@ const UPDATED_FIELDS = [
 const upsertRiders = definePreparedQuery('save_rider_changes', (database) =>
   buildBulkInsert(database, riders).onConflictDoUpdate({
     target: riders.id,
-    set: Object.fromEntries(
-      UPDATED_FIELDS.map((field) => [field, sql.raw(`excluded.${toSnakeCase(field)}`)]),
-    ),
+    set: buildUpsertAssignments(UPDATED_FIELDS),
   }),
 );
 

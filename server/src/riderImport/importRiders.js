@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { iterateBatches } from '../db/batches.js';
-import { defineBulkInsert } from '../db/queryHelpers.js';
+import { defineBulkInsert } from '../db/bulkInserts.js';
 import { clients, riders } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { iterateRecordPages } from '../records/iterateRecordPages.js';

@@ -31,8 +31,9 @@ async function receiveUpload(request, response) {
     if (error.code === 'LIMIT_FILE_SIZE') throw createFileSizeError();
     throw new HttpError(400, 'malformed_request', `The upload is invalid: ${error.message}.`);
   }
-  if (!request.file)
+  if (!request.file) {
     throw createFieldError(400, 'invalid_input', 'file', 'Choose a file to import');
+  }
   return {
     bytes: request.file.buffer,
     columnMapping: parseColumnMapping(request.body.columnMapping),

@@ -9,8 +9,8 @@ import {
 } from '@ridebell/domain';
 import { and, between, eq, gte, or } from 'drizzle-orm';
 import { serializeManifestSummary } from '../access/manifestViews.js';
+import { isAnyOf } from '../db/conditions.js';
 import { lockAndLoadManifests, selectManifestSummaries } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { closures, manifests } from '../db/schema/index.js';
 import { runWithOrganizationLock } from '../db/transactions.js';
 import { createFieldError, HttpError, requireResource } from '../http/errors.js';

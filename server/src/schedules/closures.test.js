@@ -255,8 +255,9 @@ test('a skipped date is restored without a deleted rider', async () => {
 
 test('a skipped date whose riders were all deleted is not restored', async () => {
   const { fleet, closure } = await createSkippedDateScenario();
-  for (const { id } of fleet.riders)
+  for (const { id } of fleet.riders) {
     await fleet.api.delete(`${fleet.path}/riders/${id}?confirm=true`);
+  }
 
   const { items } = await removeClosure(fleet, closure);
 

@@ -1,8 +1,8 @@
 import { listDistinct, listScheduleDates } from '@ridebell/domain';
 import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import { iterateBatches } from '../db/batches.js';
+import { isAnyOf } from '../db/conditions.js';
 import { lockAndLoadManifests } from '../db/manifestQueries.js';
-import { isAnyOf } from '../db/queryHelpers.js';
 import { closures, manifests } from '../db/schema/index.js';
 import { isEffectiveChange, MANIFEST_BATCH_SIZE } from '../manifests/commitChanges.js';
 import { IS_UNSTARTED } from '../manifests/manifestConditions.js';

@@ -9,7 +9,7 @@ import {
   scheduleUpdateSchema,
 } from '@ridebell/domain';
 import { serializeManifestSummary } from '../access/manifestViews.js';
-import { requireRole } from '../access/middleware.js';
+import { requireResourceAccess, requireRole } from '../access/middleware.js';
 import { createSinglePage } from '../http/pagination.js';
 import { parseInput, parseQueryFlag } from '../http/parseInput.js';
 import { createRouter } from '../http/router.js';
@@ -34,15 +34,7 @@ function parseSaveOptions(request) {
 export function createScheduleRouter(context) {
   const router = createRouter();
   const requireDispatch = requireRole(context, DISPATCH_ROLES);
-
-  async function requireScheduleDispatch(request, _response, next) {
-    request.actor = await authorizeScheduleDispatch(
-      context.database,
-      request.user,
-      request.params.id,
-    );
-    next();
-  }
+  const requireScheduleDispatch = requireResourceAccess(context, authorizeScheduleDispatch);
 
   router.get(
     '/organizations/:orgId/schedules',
@@ -68,29 +60,17 @@ export function createScheduleRouter(context) {
   });
 
   router.put('/schedules/:id', requireScheduleDispatch, async (request, response) => {
-    const input = parseInput(scheduleUpdateSchema, request.body);
-    response.json(
-      await updateSchedule(
-        context,
-        request.actor,
-        request.params.id,
-        input,
-        parseSaveOptions(request),
-      ),
-    );
+    const { actor, params, body } = request;
+    const input = parseInput(scheduleUpdateSchema, body);
+    const options = parseSaveOptions(request);
+    response.json(await updateSchedule(context, actor, params.id, input, options));
   });
 
   router.put('/schedules/:id/end-date', requireScheduleDispatch, async (request, response) => {
-    const input = parseInput(scheduleEndDateSchema, request.body);
-    response.json(
-      await setScheduleEndDate(
-        context,
-        request.actor,
-        request.params.id,
-        input,
-        parseSaveOptions(request),
-      ),
-    );
+    const { actor, params, body } = request;
+    const input = parseInput(scheduleEndDateSchema, body);
+    const options = parseSaveOptions(request);
+    response.json(await setScheduleEndDate(context, actor, params.id, input, options));
   });
 
   router.delete('/schedules/:id', requireScheduleDispatch, async ({ actor, params }, response) => {

@@ -1,8 +1,8 @@
 import { dateSchema, DISPATCH_ROLES, idSchema, summarizeSchedule } from '@ridebell/domain';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { authorizeOrganization } from '../access/organizationAccess.js';
+import { matchesSearch } from '../db/conditions.js';
 import { MANIFEST_DRIVER_COLUMNS, MANIFEST_VEHICLE_COLUMNS } from '../db/manifestQueries.js';
-import { matchesSearch } from '../db/queryHelpers.js';
 import { drivers, manifests, schedules, vehicles } from '../db/schema/index.js';
 import { requireResource } from '../http/errors.js';
 import { definePagination } from '../http/pagination.js';
@@ -17,7 +17,7 @@ const fetchSchedulePage = definePagination(
   { isDescending: true },
 );
 
-export function selectSchedules(database) {
+function selectSchedules(database) {
   const { deletedAt, ...columns } = getTableColumns(schedules);
   return database
     .select({ ...columns, driver: MANIFEST_DRIVER_COLUMNS, vehicle: MANIFEST_VEHICLE_COLUMNS })

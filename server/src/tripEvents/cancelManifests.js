@@ -20,8 +20,9 @@ export function cancelManifests(transaction, actor, manifests, { note, closureId
         { actor, manifestId: before.id, now },
       );
       const outcome = applyTripEvent(before, event);
-      if (outcome.status === 'rejected')
+      if (outcome.status === 'rejected') {
         throw createClosedManifestError(before, actor.organization);
+      }
       return {
         before,
         after: { ...outcome.manifest, closureId: closureIdByDate[before.date] ?? null },

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, isNull, ne, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { loadSnapshot, requireViewer } from '../access/manifestAccess.js';
-import { isAnyOf } from '../db/queryHelpers.js';
+import { isAnyOf } from '../db/conditions.js';
 import { riders, stops, tripEvents, users } from '../db/schema/index.js';
 import { definePagination } from '../http/pagination.js';
 

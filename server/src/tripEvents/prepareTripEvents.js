@@ -17,8 +17,9 @@ async function createEventRevision(database, { manifest: before, audience }, man
   if (manifest === before) return before;
   const after = createRevision(manifest);
   // A manifest on which an offline driver carried someone is no longer removed or restorable.
-  if (after.stops.some((stop) => stop.checkInAt))
+  if (after.stops.some((stop) => stop.checkInAt)) {
     Object.assign(after, { deletedAt: null, closureId: null });
+  }
   // A reopened manifest keeps its shortened span if another manifest has taken the freed time.
   if (after.spanEnd > before.spanEnd) {
     const [errors] = await checkManifests(database, audience.organization, [after]);

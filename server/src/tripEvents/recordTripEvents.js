@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { AUDIENCE_HASH_SQL, getAudienceParameters } from '../access/audience.js';
 import { findViewer, loadSnapshot } from '../access/manifestAccess.js';
 import { lockManifest } from '../db/manifestQueries.js';
-import { definePreparedQuery } from '../db/queryHelpers.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { tripEvents } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
 import { executeWrites, executeWritesIf } from '../db/writes.js';

@@ -23,7 +23,7 @@ import { isLinkedRecipient, listRecipients } from '../recipients.js';
 
 // These conditions hold over a period and are evaluated repeatedly. Each function lists
 // candidates, `{ kind, recipient, manifest, stop?, key, level, createMessage }`, and
-// `storeTimedAlerts` sends one only if the user has not had its `key` at that `level` or higher.
+// `storeUniqueAlerts` sends one only if the user has not had its `key` at that `level` or higher.
 
 const MAX_APPROACH_THRESHOLD_MINUTES = Math.max(...APPROACH_THRESHOLD_OPTIONS);
 
@@ -56,8 +56,9 @@ function createDelayCandidate({ recipient, facts }, { keyPrefix, level, createMe
 function listApproachCandidates(snapshot, nextStop, eta, now) {
   const { stop } = nextStop;
   const approachMinutes = calculateApproachMinutes(eta);
-  if (approachMinutes > MAX_APPROACH_THRESHOLD_MINUTES || !isWithinApproachWindow(stop, now))
+  if (approachMinutes > MAX_APPROACH_THRESHOLD_MINUTES || !isWithinApproachWindow(stop, now)) {
     return [];
+  }
   return listStopRecipients(snapshot, nextStop, false)
     .filter(({ recipient }) => approachMinutes <= recipient.alertSettings.approachThresholdMinutes)
     .map(({ recipient, facts }) => ({
@@ -120,8 +121,9 @@ function listStaffCandidates({ manifest, audience }, fields) {
 
 export function listStartOverdueCandidates(snapshot, now) {
   const { manifest, audience } = snapshot;
-  if (manifest.status !== 'scheduled' || !manifest.nextStopAt || manifest.nextStopAt > now)
+  if (manifest.status !== 'scheduled' || !manifest.nextStopAt || manifest.nextStopAt > now) {
     return [];
+  }
   return listStaffCandidates(snapshot, {
     kind: 'start_overdue',
     key: `start:${manifest.id}:${manifest.firstStopAt}`,

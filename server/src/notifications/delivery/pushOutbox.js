@@ -1,6 +1,7 @@
 import { addMilliseconds, groupBy, SECOND_MS } from '@ridebell/domain';
 import { and, eq, exists, sql } from 'drizzle-orm';
-import { defineReplannedQuery, isAnyOf } from '../../db/queryHelpers.js';
+import { isAnyOf } from '../../db/conditions.js';
+import { defineReplannedQuery } from '../../db/preparedQueries.js';
 import { notifications, pushOutbox, pushTokens } from '../../db/schema/index.js';
 import { defineWrite } from '../../db/writes.js';
 import { NOTIFICATION_COLUMNS } from '../notificationQueries.js';

@@ -163,8 +163,9 @@ export function describeAssignmentChange(driverId, { before, after }, organizati
   const manifest = isAssigned ? after : before;
   const manifestName = formatManifestName(manifest, organization);
   const trip = `${manifest.name ?? 'a trip'} at ${formatTime(manifest.firstStopAt, organization)}`;
-  if (!wasAssigned)
+  if (!wasAssigned) {
     return [{ text: `You drive ${trip} in ${after.vehicle.label}`, isBooking: true }];
+  }
   if (!isAssigned) {
     const text = isPlannedManifest(after)
       ? `${after.driver.name} drives ${trip} instead of you`

@@ -1,6 +1,7 @@
-import { sortBy } from '@ridebell/domain';
+import { groupBy, sortBy } from '@ridebell/domain';
 import { sql } from 'drizzle-orm';
-import { buildBulkInsert, definePreparedQuery, serializeRows } from '../db/queryHelpers.js';
+import { buildBulkInsert, serializeRows } from '../db/bulkInserts.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { alertLevels } from '../db/schema/index.js';
 import { runInTransaction } from '../db/transactions.js';
 import { storeAlerts } from './storeAlerts.js';
@@ -19,21 +20,15 @@ export function getCandidateId({ recipient, key }) {
   return `${recipient.userId}:${key}`;
 }
 
-/**
- * Sends each candidate (see `alerts/timedAlerts.js`) at most once, however many processes offer it.
- * Returns the notifications that it stored.
- */
-export async function storeTimedAlerts(context, candidates) {
-  if (candidates.length === 0) return [];
+/** Stores each candidate (see `alerts/timedAlerts.js`) at most once across all processes. */
+export async function storeUniqueAlerts(context, candidates) {
+  if (candidates.length === 0) return;
   // Of several candidates with one id, the first is kept.
-  const candidateById = new Map(
-    candidates.toReversed().map((candidate) => [getCandidateId(candidate), candidate]),
-  );
-  const distinctCandidates = candidates.filter(
-    (candidate) => candidateById.get(getCandidateId(candidate)) === candidate,
+  const distinctCandidates = [...groupBy(candidates, getCandidateId).values()].map(
+    ([candidate]) => candidate,
   );
 
-  return runInTransaction(context, async (transaction) => {
+  await runInTransaction(context, async (transaction) => {
     // A fixed row order keeps two processes from deadlocking on each other's rows.
     const levelRows = sortBy(distinctCandidates, getCandidateId).map(
       ({ recipient, key, level }) => ({
@@ -52,6 +47,6 @@ export async function storeTimedAlerts(context, candidates) {
     const alerts = distinctCandidates
       .filter((candidate) => raisedIds.has(getCandidateId(candidate)))
       .map((candidate) => ({ ...candidate, ...candidate.createMessage() }));
-    return storeAlerts(transaction, alerts);
+    await storeAlerts(transaction, alerts);
   });
 }

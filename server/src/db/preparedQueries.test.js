@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { setUpTestServer } from '../../test/testServer.js';
-import { defineBatchedLookup } from './queryHelpers.js';
+import { defineBatchedLookup } from './preparedQueries.js';
 
 const server = setUpTestServer();
 
