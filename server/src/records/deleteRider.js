@@ -26,7 +26,14 @@ function removeRider(manifest, riderId, options) {
   if (remainingStops.length > 0 || !manifest.isPublished) {
     return replaceStops(manifest, remainingStops, options);
   }
-  return { ...manifest, stops: [], status: 'cancelled', endedAt: options.now, closureId: null };
+  return {
+    ...manifest,
+    stops: [],
+    status: 'cancelled',
+    endedAt: options.now,
+    closureId: null,
+    undoableStartEventId: null,
+  };
 }
 
 function removeRiderFromSchedule(schedule, riderId, now) {

@@ -165,3 +165,13 @@ test('a reopened manifest whose freed time was taken does not block an absence',
 
   assert.equal(status, 201);
 });
+
+test('rejects the undo of a Start after the deletion of its only rider cancelled the manifest', async () => {
+  const { provider, admin, driver, riders, manifest } = await createTripScenario(server, {
+    riderCount: 1,
+  });
+  const start = await sendEvent(driver, manifest, { kind: 'start_manifest' });
+  await admin.api.delete(`${provider.path}/riders/${riders[0].id}?confirm=true`);
+
+  assert.equal((await sendUndo(driver, start)).code, 'not_undoable');
+});
