@@ -33,23 +33,30 @@ function createRide(
 }
 
 describe('suggestStopTimes', () => {
-  it('plans a morning from the farthest home, and arrives at the anchor', () => {
-    const stops = suggestStopTimes(
-      [...createRide('Maya', [1, 0]), ...createRide('Jonah', [3, 0])],
-      ARRIVE_BY,
-    );
+  const morningStops = [...createRide('Maya', [1, 0]), ...createRide('Jonah', [3, 0])];
+  const afternoonStops = [...createRide('Jonah', [0, 3]), ...createRide('Maya', [0, 1])];
+
+  it('starts a morning at the farthest home', () => {
+    const stops = suggestStopTimes(morningStops, ARRIVE_BY);
 
     assert.deepEqual(listPlaceLabels(stops), ['Km 3', 'Km 1', 'Km 0', 'Km 0']);
+  });
+
+  it('puts the last stop at an arrive_by anchor', () => {
+    const stops = suggestStopTimes(morningStops, ARRIVE_BY);
+
     assert.deepEqual(listLocalTimes(stops), ['08:19', '08:26', '08:30', '08:30']);
   });
 
-  it('plans an afternoon to the nearest home first, and leaves at the anchor', () => {
-    const stops = suggestStopTimes(
-      [...createRide('Jonah', [0, 3]), ...createRide('Maya', [0, 1])],
-      LEAVE_AT,
-    );
+  it('takes an afternoon to the nearest home first', () => {
+    const stops = suggestStopTimes(afternoonStops, LEAVE_AT);
 
     assert.deepEqual(listPlaceLabels(stops), ['Km 0', 'Km 0', 'Km 1', 'Km 3']);
+  });
+
+  it('puts the first stop at a leave_at anchor', () => {
+    const stops = suggestStopTimes(afternoonStops, LEAVE_AT);
+
     assert.deepEqual(listLocalTimes(stops), ['15:00', '15:00', '15:04', '15:11']);
   });
 
