@@ -4,6 +4,7 @@ import {
   createProvider,
   generateEmail,
 } from '@ridebell/dev/fixtures/index.js';
+import { act, fireEvent } from '@testing-library/react-native';
 import {
   enterText,
   expectNoText,
@@ -17,9 +18,10 @@ import { launchApp, setUpPhoneServer } from '../support/phoneApp.js';
 const server = setUpPhoneServer();
 
 async function openStaff({ admin }) {
-  await launchApp(server, { account: admin });
+  const app = await launchApp(server, { account: admin });
   await openTab('Settings');
   await pressControl('Staff');
+  return app;
 }
 
 async function submitInvitation(email) {
@@ -54,6 +56,22 @@ test('a sent invitation is listed with its role', async () => {
 
   await expectText(email);
   await expectText(/^Dispatcher · Valid until /);
+});
+
+test('a double tap sends one invitation', async () => {
+  const { services } = await openStaff(await createProvider(server));
+  const createInvitation = jest.spyOn(services.api.organizations, 'createInvitation');
+  await pressControl('Invite staff');
+  await enterText('Email', generateEmail());
+  const button = await findControl('Send invitation');
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await expectText('Invited');
+  expect(createInvitation).toHaveBeenCalledTimes(1);
 });
 
 test("an invitation from a driver's record names that record", async () => {

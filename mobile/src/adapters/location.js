@@ -47,9 +47,9 @@ export function defineLocationTask(positionPublisher) {
 function createBackgroundUpdates() {
   return {
     // Starting a registered task again restarts its location request.
-    start: () => Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS),
+    startUpdates: () => Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS),
 
-    async stop() {
+    async stopUpdates() {
       // Stopping an unregistered task throws. A registration persists across launches.
       if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
@@ -62,19 +62,19 @@ function createBackgroundUpdates() {
 function createForegroundUpdates() {
   let subscription = null;
 
-  function stop() {
+  function stopUpdates() {
     subscription?.remove();
     subscription = null;
   }
 
-  async function start(onPositions) {
-    stop();
+  async function startUpdates(onPositions) {
+    stopUpdates();
     subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
       onPositions([convertLocation(location)]),
     );
   }
 
-  return { start, stop };
+  return { startUpdates, stopUpdates };
 }
 
 export function createLocation() {
@@ -106,11 +106,11 @@ export function createLocation() {
      * Rejects without the permission, on Android in the background, and on iOS with services off.
      */
     startUpdates(onPositions) {
-      return enqueueOperation(() => updates.start(onPositions));
+      return enqueueOperation(() => updates.startUpdates(onPositions));
     },
 
     stopUpdates() {
-      return enqueueOperation(() => updates.stop());
+      return enqueueOperation(() => updates.stopUpdates());
     },
   };
 }

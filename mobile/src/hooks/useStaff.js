@@ -4,9 +4,9 @@ import { useOrganization } from '../context/SessionProvider';
 import { QUERY_SCOPES } from '../services/queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
-const INVITATION_MUTATION_META = { invalidates: [QUERY_SCOPES.staff] };
+const INVITATION_META = { invalidates: [QUERY_SCOPES.staff] };
 // A membership can be the user's own, and a driver's is connected to a driver record.
-const MEMBER_MUTATION_META = {
+const MEMBER_META = {
   invalidates: [QUERY_SCOPES.staff, QUERY_SCOPES.account, QUERY_SCOPES.records],
 };
 
@@ -29,49 +29,29 @@ export function useInvitations() {
   });
 }
 
-export function useCreateInvitation() {
-  const { api } = useServices();
+/** `sendRequest(orgId, variables)` is a function of `api.organizations`. */
+function useStaffMutation(sendRequest, meta) {
   const orgId = useOrganization().id;
-  return useMutation({
-    mutationFn: (input) => api.organizations.createInvitation(orgId, input),
-    meta: INVITATION_MUTATION_META,
-  });
+  return useMutation({ mutationFn: (variables) => sendRequest(orgId, variables), meta });
+}
+
+export function useCreateInvitation() {
+  return useStaffMutation(useServices().api.organizations.createInvitation, INVITATION_META);
 }
 
 export function useResendInvitation() {
-  const { api } = useServices();
-  const orgId = useOrganization().id;
-  return useMutation({
-    mutationFn: (invitationId) => api.organizations.resendInvitation(orgId, invitationId),
-    meta: INVITATION_MUTATION_META,
-  });
+  return useStaffMutation(useServices().api.organizations.resendInvitation, INVITATION_META);
 }
 
 export function useRevokeInvitation() {
-  const { api } = useServices();
-  const orgId = useOrganization().id;
-  return useMutation({
-    mutationFn: (invitationId) => api.organizations.revokeInvitation(orgId, invitationId),
-    meta: INVITATION_MUTATION_META,
-  });
+  return useStaffMutation(useServices().api.organizations.revokeInvitation, INVITATION_META);
 }
 
 /** The mutation takes `{ membershipId, role }`. */
 export function useChangeStaffRole() {
-  const { api } = useServices();
-  const orgId = useOrganization().id;
-  return useMutation({
-    mutationFn: ({ membershipId, role }) =>
-      api.organizations.changeStaffRole(orgId, membershipId, role),
-    meta: MEMBER_MUTATION_META,
-  });
+  return useStaffMutation(useServices().api.organizations.changeStaffRole, MEMBER_META);
 }
 
 export function useRemoveMember() {
-  const { api } = useServices();
-  const orgId = useOrganization().id;
-  return useMutation({
-    mutationFn: (membershipId) => api.organizations.removeMember(orgId, membershipId),
-    meta: MEMBER_MUTATION_META,
-  });
+  return useStaffMutation(useServices().api.organizations.removeMember, MEMBER_META);
 }

@@ -34,6 +34,8 @@ export default function RoleTabs({ tabs }) {
           headerShown: false,
           tabBarActiveTintColor: colors.accent,
           tabBarInactiveTintColor: colors.foregroundSubtle,
+          // The bar has a fixed height, and five labels fill a small phone's width.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: styles.label,
           tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         }}

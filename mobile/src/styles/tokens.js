@@ -66,6 +66,9 @@ export const typography = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 17 },
 };
 
+/** The limit on the system's text size setting. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const spacing = { screen: 20, card: 16, gap: 12, smallGap: 8, tinyGap: 4, none: 0 };
 
 export const radii = { card: 20, input: 16, tile: 12, sheet: 28, button: 30, chip: 7 };

@@ -1,7 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, tones, typography } from '../../styles/tokens';
-
-const MAX_FONT_SCALE = 1.6;
+import { colors, MAX_FONT_SCALE, tones, typography } from '../../styles/tokens';
 
 /** Text in a `variant` of the typography tokens. `tone` is a key of `tones`; 'neutral' is subtle text. */
 export default function AppText({

@@ -18,5 +18,5 @@ export default function FormIntro({ icon, children }) {
 
 const styles = StyleSheet.create({
   intro: { paddingTop: spacing.tinyGap, paddingBottom: spacing.smallGap },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

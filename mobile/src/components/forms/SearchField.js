@@ -2,7 +2,7 @@ import { LIMITS } from '@ridebell/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { colors, fontFamilies, spacing, touchTargets } from '../../styles/tokens';
+import { colors, fontFamilies, MAX_FONT_SCALE, spacing, touchTargets } from '../../styles/tokens';
 import IconButton from '../controls/IconButton';
 import Icon from '../display/Icon';
 import Row from '../layout/Row';
@@ -31,6 +31,7 @@ export default function SearchField({ label, autoFocus, onSearch }) {
         autoCorrect={false}
         returnKeyType="search"
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.foregroundSubtle}
         selectionColor={colors.accent}
         style={styles.input}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fontFamilies, radii, spacing } from '../../styles/tokens';
+import { colors, fontFamilies, MAX_FONT_SCALE, radii, spacing } from '../../styles/tokens';
 import AppText from '../display/AppText';
 import FieldMessage from './FieldMessage';
 
@@ -24,6 +24,7 @@ export default function TextField({ label, error, hint, trailing, onBlur, style,
         <TextInput
           accessibilityLabel={label}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.foregroundSubtle}
           selectionColor={colors.accent}
           {...inputProps}

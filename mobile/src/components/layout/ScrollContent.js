@@ -3,14 +3,14 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../styles/tokens';
 
 /** Padded, scrolling content of a screen or sheet. `onRefresh` adds pull to refresh. */
-export default function ScrollContent({ onRefresh, contentContainerStyle, ...scrollProps }) {
+export default function ScrollContent({ onRefresh, ...scrollProps }) {
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={styles.content}
       {...scrollProps}
     />
   );

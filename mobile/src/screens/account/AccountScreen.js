@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import ProfileCard from '../../components/account/ProfileCard';
+import SignOutButton from '../../components/account/SignOutButton';
 import MenuRow from '../../components/display/MenuRow';
 import Card from '../../components/layout/Card';
 import Screen from '../../components/layout/Screen';
@@ -9,9 +11,7 @@ import DeleteAccountButton from './DeleteAccountButton';
 import LinkRequestBanner from './joining/LinkRequestBanner';
 import MembershipSection from './MembershipSection';
 import PasswordSheet from './PasswordSheet';
-import ProfileCard from './ProfileCard';
 import ProfileSheet from './ProfileSheet';
-import SignOutButton from './SignOutButton';
 
 /** The Account route, and the driver's Profile tab. */
 export default function AccountScreen({ navigation, route }) {

@@ -1,4 +1,5 @@
 import { passwordChangeSchema } from '@ridebell/domain';
+import NewPasswordField from '../../components/account/NewPasswordField';
 import FormPasswordField from '../../components/forms/FormPasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -7,7 +8,6 @@ import { useSession } from '../../context/SessionProvider';
 import { useToast } from '../../context/ToastProvider';
 import { useChangePassword } from '../../hooks/useAccount';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import NewPasswordField from './NewPasswordField';
 
 export default function PasswordSheet({ title, onClose }) {
   const { hasPassword } = useSession().user;

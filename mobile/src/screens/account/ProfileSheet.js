@@ -1,4 +1,5 @@
 import { profileSchema } from '@ridebell/domain';
+import DisplayNameField from '../../components/account/DisplayNameField';
 import FormTextField from '../../components/forms/FormTextField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -6,7 +7,6 @@ import ModalSheet from '../../components/sheets/ModalSheet';
 import { useSession } from '../../context/SessionProvider';
 import { useUpdateProfile } from '../../hooks/useAccount';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import DisplayNameField from './DisplayNameField';
 
 export default function ProfileSheet({ onClose }) {
   const { displayName, phone } = useSession().user;

@@ -1,4 +1,5 @@
 import { profileSchema } from '@ridebell/domain';
+import DisplayNameField from '../../components/account/DisplayNameField';
 import TextButton from '../../components/controls/TextButton';
 import FormIntro from '../../components/forms/FormIntro';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -8,7 +9,6 @@ import { useSession } from '../../context/SessionProvider';
 import { useUpdateProfile } from '../../hooks/useAccount';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSignOut } from '../../hooks/useSignOut';
-import DisplayNameField from '../account/DisplayNameField';
 
 /** Asks for the name of an account that a sign-in code created. */
 export default function EnterNameScreen() {

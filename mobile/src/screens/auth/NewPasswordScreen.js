@@ -1,4 +1,5 @@
 import { passwordChangeSchema } from '@ridebell/domain';
+import NewPasswordField from '../../components/account/NewPasswordField';
 import TextButton from '../../components/controls/TextButton';
 import FormIntro from '../../components/forms/FormIntro';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -8,7 +9,6 @@ import { useSession } from '../../context/SessionProvider';
 import { useToast } from '../../context/ToastProvider';
 import { useChangePassword } from '../../hooks/useAccount';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import NewPasswordField from '../account/NewPasswordField';
 
 const EXPLANATIONS = {
   forgotten: "You're signed in. Choose the password that you'll use next time.",

@@ -18,9 +18,7 @@ export default function RequestCodeScreen({ navigation, route }) {
       navigation.navigate('EnterCode', { email, isPasswordForgotten });
     },
   });
-  const nextStep = isPasswordForgotten
-    ? 'Then you choose a new password.'
-    : 'You need no password.';
+  const nextStep = isPasswordForgotten ? 'Then you choose a new password.' : 'No password needed.';
 
   return (
     <Screen

@@ -20,7 +20,7 @@ const CHOICES = [
     icon: 'business',
     tone: 'info',
     title: 'Organization',
-    description: 'Set up your bus company, school or patient transport service',
+    description: 'Set up your transport company or school',
   },
   {
     routeName: 'AcceptInvitation',

@@ -1,4 +1,6 @@
 import { signUpSchema } from '@ridebell/domain';
+import DisplayNameField from '../../components/account/DisplayNameField';
+import NewPasswordField from '../../components/account/NewPasswordField';
 import TextButton from '../../components/controls/TextButton';
 import FormEmailField from '../../components/forms/FormEmailField';
 import FormIntro from '../../components/forms/FormIntro';
@@ -8,8 +10,6 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSignIn } from '../../hooks/useSignIn';
-import DisplayNameField from '../account/DisplayNameField';
-import NewPasswordField from '../account/NewPasswordField';
 
 export default function SignUpScreen({ navigation }) {
   const { signUp } = useSignIn();

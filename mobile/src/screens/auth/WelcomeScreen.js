@@ -16,7 +16,12 @@ export default function WelcomeScreen({ navigation }) {
       <ScrollContent alwaysBounceVertical={false}>
         <Column gap="smallGap" style={styles.brand}>
           <WelcomeArtwork />
-          <AppText variant="display" accessibilityRole="header" style={styles.name}>
+          <AppText
+            variant="display"
+            accessibilityRole="header"
+            maxFontSizeMultiplier={1}
+            style={styles.name}
+          >
             Ridebell
           </AppText>
           <AppText tone={inviteCode ? 'accent' : 'neutral'} isCentered style={styles.tagline}>
@@ -25,26 +30,22 @@ export default function WelcomeScreen({ navigation }) {
               : 'Plan every trip and follow every ride, from pickup to drop-off.'}
           </AppText>
         </Column>
-        <Column>
-          <PillButton label="Create account" onPress={() => navigation.navigate('SignUp')} />
-          <PillButton
-            label="Sign in"
-            variant="secondary"
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </Column>
       </ScrollContent>
+      <Column hasScreenPadding style={styles.buttons}>
+        <PillButton label="Create account" onPress={() => navigation.navigate('SignUp')} />
+        <PillButton
+          label="Sign in"
+          variant="secondary"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: spacing.smallGap,
-  },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   name: { fontSize: 46, lineHeight: 54, letterSpacing: -1.8 },
   tagline: { maxWidth: 300, fontSize: 16, lineHeight: 24 },
+  buttons: { paddingBottom: spacing.card },
 });

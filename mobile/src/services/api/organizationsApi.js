@@ -6,7 +6,7 @@ export function createOrganizationsApi(http) {
     redeemReceipt: (orgId, receipt) =>
       http.post(`/organizations/${orgId}/subscription/receipts`, { receipt }),
     listMembers: (orgId, params) => http.get(`/organizations/${orgId}/memberships`, { params }),
-    changeStaffRole: (orgId, membershipId, role) =>
+    changeStaffRole: (orgId, { membershipId, role }) =>
       http.patch(`/organizations/${orgId}/memberships/${membershipId}`, { role }),
     removeMember: (orgId, membershipId) =>
       http.delete(`/organizations/${orgId}/memberships/${membershipId}`),

@@ -1,3 +1,5 @@
+import ProfileCard from '../../../components/account/ProfileCard';
+import SignOutButton from '../../../components/account/SignOutButton';
 import MenuRow from '../../../components/display/MenuRow';
 import Card from '../../../components/layout/Card';
 import Screen from '../../../components/layout/Screen';
@@ -5,8 +7,6 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import Section from '../../../components/layout/Section';
 import { useOrganization, useSession } from '../../../context/SessionProvider';
 import { useIsAdmin } from '../../../hooks/useIsAdmin';
-import ProfileCard from '../../account/ProfileCard';
-import SignOutButton from '../../account/SignOutButton';
 import InviteCodeCard from './InviteCodeCard';
 import SubscriptionCard from './SubscriptionCard';
 

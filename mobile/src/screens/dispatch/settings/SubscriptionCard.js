@@ -1,5 +1,6 @@
 import { canAcceptLinks } from '@ridebell/domain';
 import AppText from '../../../components/display/AppText';
+import IconLine from '../../../components/display/IconLine';
 import StatusChip from '../../../components/display/StatusChip';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
@@ -15,11 +16,12 @@ export default function SubscriptionCard() {
   const organization = useOrganization();
   const isAdmin = useIsAdmin();
   const { label, tone, meaning } = SUBSCRIPTION_STYLES[organization.subscriptionState];
+  const needsRenewal = !canAcceptLinks(organization);
   const canPurchase =
     isAdmin && storeBilling !== null && organization.subscriptionState !== 'active';
 
   return (
-    <Card tone={canAcceptLinks(organization) ? undefined : tone}>
+    <Card tone={needsRenewal ? tone : undefined}>
       <Column gap="tinyGap">
         <Row isSpread>
           <AppText variant="subtitle">Subscription</AppText>
@@ -30,6 +32,16 @@ export default function SubscriptionCard() {
         </AppText>
       </Column>
       {canPurchase && <SubscribeButton />}
+      {needsRenewal && !canPurchase && (
+        <IconLine
+          icon="information-circle-outline"
+          text={
+            isAdmin
+              ? 'To renew, contact whoever bills you for Ridebell.'
+              : 'Ask an admin to renew it.'
+          }
+        />
+      )}
     </Card>
   );
 }

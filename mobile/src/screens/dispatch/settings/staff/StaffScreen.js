@@ -25,7 +25,7 @@ export default function StaffScreen({ navigation }) {
   const invitations = (invitationQuery.data?.items ?? []).filter(({ email }) =>
     email.includes(search.toLowerCase()),
   );
-  const refetch = () => Promise.all([memberQuery.refetch(), invitationQuery.refetch()]);
+  const refetchStaff = () => Promise.all([memberQuery.refetch(), invitationQuery.refetch()]);
   const closeSheet = () => setSelectedRow(null);
 
   function renderRow(row) {
@@ -47,7 +47,7 @@ export default function StaffScreen({ navigation }) {
       }
     >
       <QueryList
-        query={{ ...memberQuery, refetch }}
+        query={{ ...memberQuery, refetch: refetchStaff }}
         items={[
           ...createSectionRows('Invited', 'invitation', invitations),
           ...createSectionRows('Team', 'member', memberQuery.data?.items ?? []),
@@ -58,7 +58,9 @@ export default function StaffScreen({ navigation }) {
         header={
           <>
             <SearchField label="Search staff" onSearch={setSearch} />
-            {!memberQuery.error && <ErrorBanner error={invitationQuery.error} onRetry={refetch} />}
+            {!memberQuery.error && (
+              <ErrorBanner error={invitationQuery.error} onRetry={refetchStaff} />
+            )}
           </>
         }
         emptyState={

@@ -1,5 +1,5 @@
 import { MIN_PASSWORD_LENGTH } from '@ridebell/domain';
-import FormPasswordField from '../../components/forms/FormPasswordField';
+import FormPasswordField from '../forms/FormPasswordField';
 
 export default function NewPasswordField({ form, label = 'New password' }) {
   return (

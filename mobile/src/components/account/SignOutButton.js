@@ -1,5 +1,5 @@
-import PillButton from '../../components/controls/PillButton';
 import { useSignOut } from '../../hooks/useSignOut';
+import PillButton from '../controls/PillButton';
 
 export default function SignOutButton() {
   const signOut = useSignOut();

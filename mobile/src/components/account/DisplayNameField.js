@@ -1,4 +1,4 @@
-import FormTextField from '../../components/forms/FormTextField';
+import FormTextField from '../forms/FormTextField';
 
 export default function DisplayNameField(fieldProps) {
   return (

@@ -1,11 +1,11 @@
-import AppText from '../../components/display/AppText';
-import Avatar from '../../components/display/Avatar';
-import Icon from '../../components/display/Icon';
-import Card from '../../components/layout/Card';
-import Column from '../../components/layout/Column';
-import Row from '../../components/layout/Row';
 import { useSession } from '../../context/SessionProvider';
 import { joinDetails } from '../../utils/text';
+import AppText from '../display/AppText';
+import Avatar from '../display/Avatar';
+import Icon from '../display/Icon';
+import Card from '../layout/Card';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 /** The user's name and contact details, as a button named `label`. */
 export default function ProfileCard({ label, icon, onPress }) {
