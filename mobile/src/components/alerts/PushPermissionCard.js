@@ -2,6 +2,7 @@ import { useSession } from '../../context/SessionProvider';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { usePushRegistration } from '../../hooks/usePushRegistration';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { ignoreError } from '../../utils/promises';
 import PillButton from '../controls/PillButton';
 import IconTile from '../display/IconTile';
 import ListRow from '../display/ListRow';
@@ -48,13 +49,11 @@ export default function PushPermissionCard({ isDismissible = true }) {
             label="Later"
             variant="secondary"
             size="small"
-            onPress={() => storeDismissal('true').catch(ignoreStorageError)}
+            // After a failed write, the card stays hidden until the next launch.
+            onPress={() => storeDismissal('true').catch(ignoreError)}
           />
         )}
       </Row>
     </Card>
   );
 }
-
-// The card is hidden either way, and without the stored value it returns at the next launch.
-function ignoreStorageError() {}
