@@ -6,7 +6,8 @@ import {
   createProvider,
 } from '@ridebell/dev/fixtures/index.js';
 import { addDays, formatDate, formatLongDate, getLocalDate, getWeekday } from '@ridebell/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import {
   enterText,
   expectNoText,
@@ -26,6 +27,12 @@ import { setUpPhoneServer } from '../support/phoneApp.js';
 
 const server = setUpPhoneServer();
 let scenario;
+
+function emitKeyboardEvent(eventName) {
+  act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 400, height: 240 } }));
+}
+
+afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
 beforeEach(async () => {
   scenario = await createPlanningScenario(server);
@@ -89,6 +96,14 @@ describe('the list', () => {
 
     await expectText('Today · 1 trip');
     await expectText('Swim team');
+  });
+
+  test('the week strip is hidden while the keyboard is open', async () => {
+    await openManifestsTab(scenario, ['Search']);
+
+    emitKeyboardEvent('keyboardDidShow');
+
+    expect(screen.queryByLabelText('Next week')).toBeNull();
   });
 
   test('a closure date has a banner and is marked in the week strip', async () => {

@@ -223,6 +223,16 @@ test('deleting an empty draft returns to a Board without it', async () => {
   await expectText('No trips scheduled today');
 });
 
+test('the rider list of a group draft opens without a vehicle', async () => {
+  const provider = await createProvider(server);
+  const manifest = await addManifest(provider, { kind: 'group', status: 'draft' });
+  await openManifestDetail({ provider, manifest });
+
+  await chooseMenuAction('Rider list');
+
+  await expectText('This group has no rider list');
+});
+
 test('Print hands the stops to the printer', async () => {
   const { app } = await openScenario();
 

@@ -106,6 +106,15 @@ test('a conflicting date can be saved as a draft', async () => {
   expect(summaries.find((summary) => summary.scheduleId).status).toBe('draft');
 });
 
+test('Keep draft asks before it drops the repetition', async () => {
+  await openNewManifest(await createPlanningScenario(server));
+  for (const label of ['Repeats', 'Done']) await pressControl(label);
+
+  await pressControl('Keep draft');
+
+  await expectText(/^A draft has one date, .+ set Repeats/);
+});
+
 test('a draft that is given weekdays is replaced by the schedule', async () => {
   const scenario = await createPlanningScenario(server);
   const draft = await addScenarioManifest(scenario, { status: 'draft' });

@@ -20,6 +20,8 @@ export default function PaddedList({ items, renderRow, header, footer, emptyStat
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      // The list also captures the taps of a time picker that its header opens.
+      keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}

@@ -1,5 +1,6 @@
 import { formatCount } from '@ridebell/domain';
 import { formatRiderNeeds } from '../../utils/stopText';
+import { joinDetails } from '../../utils/text';
 import ListRow from '../display/ListRow';
 import EmptyState from '../feedback/EmptyState';
 import ScrollContent from '../layout/ScrollContent';
@@ -11,7 +12,7 @@ export default function GroupRidersSheet({ manifest, onClose }) {
   return (
     <ModalSheet
       title={formatCount(peakPassengerCount, 'rider')}
-      subtitle={`${vehicle.label} · ${riders.length} listed by name`}
+      subtitle={joinDetails([vehicle?.label, `${riders.length} listed by name`])}
       onClose={onClose}
     >
       <ScrollContent>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@ridebell/domain';
 import { useState } from 'react';
 import { useRecordList } from '../../hooks/useRecords';
@@ -22,7 +22,6 @@ export default function RiderSelectionSheet({
   ...sheetProps
 }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [search, setSearch] = useState('');
   const [client, setClient] = useState(null);
   const query = useRecordList('rider', { search, clientId: client?.id });
@@ -45,8 +44,6 @@ export default function RiderSelectionSheet({
     </>
   );
 
-  // The sheet hides while the record editor is on top, and returns with its selection.
-  if (!isFocused) return null;
   return (
     <SearchSheet
       {...sheetProps}

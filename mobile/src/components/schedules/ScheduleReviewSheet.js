@@ -47,7 +47,11 @@ export default function ScheduleReviewSheet({ saving, preview, onClose }) {
         header={
           <Column gap="smallGap">
             {dateLists.map((dateList) => (
-              <DateListBanner key={dateList.title} maxCount={MAX_NAMED_DATES} {...dateList} />
+              <DateListBanner
+                key={dateList.reason ?? dateList.title}
+                maxCount={MAX_NAMED_DATES}
+                {...dateList}
+              />
             ))}
           </Column>
         }

@@ -5,6 +5,7 @@ import Screen from '../../../components/layout/Screen';
 import { useOrganization } from '../../../context/SessionProvider';
 import { useToday } from '../../../hooks/useClock';
 import { useClosures } from '../../../hooks/useClosures';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { useDayManifests } from '../../../hooks/useManifests';
 import AttentionBar from './attention/AttentionBar';
 import DayToolbar from './DayToolbar';
@@ -21,6 +22,8 @@ export default function ManifestsScreen({ navigation, route }) {
   const today = useToday(useOrganization().timeZone);
   const date = route.params?.date ?? today;
   const isFocused = useIsFocused();
+  // On a small phone, the week strip and the keyboard leave no height for search results.
+  const hasWeekStrip = !useIsKeyboardVisible();
   const [view, setView] = useState('list');
   const [search, setSearch] = useState('');
   const query = useDayManifests(date);
@@ -47,7 +50,9 @@ export default function ManifestsScreen({ navigation, route }) {
       footer={isSelecting && isFocused && <SelectionFooter selection={selection} />}
     >
       <Column gap="none" hasScreenPadding>
-        <WeekStrip date={date} today={today} closures={closures} onChange={changeDate} />
+        {hasWeekStrip && (
+          <WeekStrip date={date} today={today} closures={closures} onChange={changeDate} />
+        )}
         <DayToolbar
           view={view}
           closure={closures.find((closure) => closure.date === date)}

@@ -1,3 +1,4 @@
+import IconLine from '../../../../components/display/IconLine';
 import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import ResourcePickerSheet from '../../../../components/resources/ResourcePickerSheet';
 import { useToast } from '../../../../context/ToastProvider';
@@ -9,6 +10,10 @@ export default function ReassignSheet({ manifest, resourceType, onClose }) {
   const showToast = useToast();
   const availabilityQuery = useAvailability(manifest, { excludedManifestId: manifest.id });
   const reassignment = useReassignManifest(manifest.id);
+  const noticeText =
+    manifest.status === 'draft'
+      ? 'Your choice is saved at once.'
+      : 'Your choice is saved at once, and drivers and guardians get an alert.';
 
   function finishReassignment(resource) {
     onClose();
@@ -32,7 +37,13 @@ export default function ReassignSheet({ manifest, resourceType, onClose }) {
       resourceType={resourceType}
       availabilityQuery={availabilityQuery}
       isDisabled={reassignment.isPending}
-      footer={reassignment.error && <ErrorBanner error={reassignment.error} />}
+      footer={
+        reassignment.error ? (
+          <ErrorBanner error={reassignment.error} />
+        ) : (
+          <IconLine icon="information-circle-outline" text={noticeText} />
+        )
+      }
       onChoose={assignResource}
       onClose={onClose}
     />

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { findRideByStopId, formatManifestName } from '@ridebell/domain';
-import { useConfirmation } from '../../../../context/ConfirmationProvider';
 import { useOrganization } from '../../../../context/SessionProvider';
-import { useToast } from '../../../../context/ToastProvider';
 import { getCurrentInstant } from '../../../../hooks/useClock';
 import { useSendDispatchEvents } from '../../../../hooks/useManifestDetail';
+import { useRunAction } from '../../../../hooks/useRunAction';
 import { useDeleteDraft } from '../../../../hooks/useSavePlan';
 import { useManifestDocument } from '../print/useManifestDocument';
 import { buildActionDialog } from './actionText';
@@ -16,25 +15,30 @@ const DECISION_KINDS = ['cancel_stop', 'undo_event'];
 export function useDetailCommands(manifest, setSheet) {
   const navigation = useNavigation();
   const organization = useOrganization();
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const runAction = useRunAction();
   const eventSending = useSendDispatchEvents(manifest.id);
   const draftDeletion = useDeleteDraft();
   const documentCommands = useManifestDocument(manifest);
 
   const openSheet = (name, sheetProps) => setSheet({ name, ...sheetProps });
   const openEditor = (params) => navigation.push('ManifestEditor', params);
-  const showError = (error) => showToast(error.message, { tone: 'danger' });
 
-  async function confirmDecision(action) {
-    if (!(await requestConfirmation(buildActionDialog(manifest, action)))) return;
+  function sendDecision({ events }) {
     const at = getCurrentInstant();
-    try {
-      await eventSending.mutateAsync(action.events.map((event) => ({ ...event, at })));
-      showToast(action.kind === 'cancel_stop' ? 'Ride cancelled' : 'Step undone');
-    } catch (error) {
-      showError(error);
-    }
+    return eventSending.mutateAsync(events.map((event) => ({ ...event, at })));
+  }
+
+  function confirmDecision(action) {
+    runAction(() => sendDecision(action), {
+      confirmation: buildActionDialog(manifest, action),
+      successMessage: action.kind === 'cancel_stop' ? 'Ride cancelled' : 'Step undone',
+    });
+  }
+
+  // The socket event of the deletion can unmount the caller first, which drops `mutate` callbacks.
+  async function deleteDraftAndLeave() {
+    await draftDeletion.mutateAsync(manifest.id);
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function startAction(action) {
@@ -66,22 +70,15 @@ export function useDetailCommands(manifest, setSheet) {
       startAction({ kind: 'check_out', events });
     },
 
-    async deleteDraft() {
-      const isConfirmed = await requestConfirmation({
+    deleteDraft() {
+      const confirmation = {
         icon: 'trash',
         title: `Delete ${formatManifestName(manifest, organization)}?`,
         message: "This draft and its stops are removed. This can't be undone.",
         confirmLabel: 'Delete draft',
         isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      draftDeletion.mutate(manifest.id, {
-        onSuccess() {
-          showToast('Draft deleted');
-          navigation.goBack();
-        },
-        onError: showError,
-      });
+      };
+      runAction(deleteDraftAndLeave, { confirmation, successMessage: 'Draft deleted' });
     },
   };
 }

@@ -13,7 +13,7 @@ import { useEditorExit } from './useEditorExit';
 
 function findDraftConsequence({ source, plan }) {
   if (isRepeatingPlan(plan)) {
-    return `A draft has one date, ${formatDate(plan.date)}, and keeps no weekdays. Set Repeats again when you finish it.`;
+    return `A draft has one date, ${formatDate(plan.date)}, so you will have to set Repeats, excluded dates and each rider's weekdays again.`;
   }
   if (source.manifest?.status === 'scheduled') {
     return 'The driver and the riders are told that this trip is off, until you save it again.';

@@ -14,7 +14,21 @@ import { describeAttentionItem } from './attentionText';
 export default function AttentionBar() {
   const organization = useOrganization();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const items = useAttentionItems().data?.items ?? [];
+  const { data, isLoadingError, refetch } = useAttentionItems();
+  const items = data?.items ?? [];
+  if (isLoadingError) {
+    return (
+      <View style={styles.bar}>
+        <ListRow
+          leading={<IconTile icon="warning" tone="neutral" size={36} />}
+          title="Needs attention"
+          subtitle="Couldn't be checked. Tap to try again."
+          trailing={<Icon name="refresh" tone="accent" size={18} />}
+          onPress={() => refetch()}
+        />
+      </View>
+    );
+  }
   if (items.length === 0) return null;
   const { title, tone = 'accent' } = describeAttentionItem(items[0], organization);
 
@@ -24,6 +38,7 @@ export default function AttentionBar() {
         leading={<IconTile icon="warning" tone={tone} size={36} />}
         title="Needs attention"
         subtitle={title}
+        subtitleLineCount={2}
         aria-valuetext={String(items.length)}
         trailing={
           <>

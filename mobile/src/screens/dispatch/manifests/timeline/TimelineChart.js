@@ -1,4 +1,4 @@
-import { listTimelineHours, MINUTE_MS } from '@ridebell/domain';
+import { addMinutes, listTimelineHours, MINUTE_MS } from '@ridebell/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
@@ -7,17 +7,26 @@ import { useNow } from '../../../../hooks/useClock';
 import ResourceTrack from './ResourceTrack';
 import TimelineAxis from './TimelineAxis';
 import TimelineGrid from './TimelineGrid';
-import { getInstantOffset, HOUR_WIDTH, NAME_COLUMN_WIDTH } from './timelineLayout';
+import { HOUR_WIDTH, NAME_COLUMN_WIDTH } from './timelineLayout';
 import TimelineLegend from './TimelineLegend';
 
 // FlashList otherwise keeps rows that are added at the top out of view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+const MIN_VISIBLE_PAST_MINUTES = 30;
 
-/** Opens an hour before `now`, or without it just before the earliest span. */
+/**
+ * Opens about an hour before `now`, or without it at the earliest span. The offset is a whole hour,
+ * because a partly covered label such as 16:00 reads as 6:00.
+ */
 function getInitialOffset(manifests, now, hours) {
-  if (now) return getInstantOffset(now, hours) - HOUR_WIDTH;
-  const [firstSpanStart = hours[0]] = manifests.map((manifest) => manifest.spanStart).sort();
-  return getInstantOffset(firstSpanStart, hours) - HOUR_WIDTH / 4;
+  const [firstSpanStart] = manifests.map((manifest) => manifest.spanStart).sort();
+  const firstVisibleAt = now ? addMinutes(now, -MIN_VISIBLE_PAST_MINUTES) : firstSpanStart;
+  return (
+    Math.max(
+      0,
+      hours.findLastIndex((hour) => hour <= firstVisibleAt),
+    ) * HOUR_WIDTH
+  );
 }
 
 /**
@@ -45,10 +54,7 @@ export default function TimelineChart({ rows, date, isToday, resourceType, selec
   function applyInitialOffset() {
     if (hasInitialOffsetRef.current) return;
     hasInitialOffsetRef.current = true;
-    scrollRef.current.scrollTo({
-      x: Math.max(0, getInitialOffset(manifests, now, hours)),
-      animated: false,
-    });
+    scrollRef.current.scrollTo({ x: getInitialOffset(manifests, now, hours), animated: false });
   }
 
   return (

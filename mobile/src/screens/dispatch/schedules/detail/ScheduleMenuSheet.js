@@ -1,34 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { getEarlyEndRange, getFirstEditableDate } from '@ridebell/domain';
 import ActionSheet from '../../../../components/sheets/ActionSheet';
-import { useConfirmation } from '../../../../context/ConfirmationProvider';
-import { useToast } from '../../../../context/ToastProvider';
+import { useRunAction } from '../../../../hooks/useRunAction';
 import { useDeleteSchedule } from '../../../../hooks/useSchedules';
 import { RECORD_TYPES } from '../../../../utils/recordTypes';
 
 export default function ScheduleMenuSheet({ schedule, name, today, onEnd, onClose }) {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const runAction = useRunAction();
   const deletion = useDeleteSchedule(schedule.id);
 
-  async function deleteSchedule() {
-    const isConfirmed = await requestConfirmation({
+  async function deleteScheduleAndLeave() {
+    await deletion.mutateAsync();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function confirmDeletion() {
+    const confirmation = {
       title: `Delete ${name}?`,
       message:
         "Its trips from today onward that haven't started are removed, and drivers, guardians and riders get an alert. Past trips stay.",
       confirmLabel: 'Delete',
       cancelLabel: 'Keep schedule',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    try {
-      await deletion.mutateAsync();
-      showToast('Schedule deleted');
-      if (navigation.isFocused()) navigation.goBack();
-    } catch (error) {
-      showToast(error.message, { tone: 'danger' });
-    }
+    };
+    runAction(deleteScheduleAndLeave, { confirmation, successMessage: 'Schedule deleted' });
   }
 
   function createSubstitutionAction(resourceType) {
@@ -57,7 +53,7 @@ export default function ScheduleMenuSheet({ schedule, name, today, onEnd, onClos
       description: 'Remove its trips from today onward',
       icon: 'trash',
       tone: 'danger',
-      onPress: deleteSchedule,
+      onPress: confirmDeletion,
     },
   ];
 
