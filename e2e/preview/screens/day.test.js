@@ -16,7 +16,13 @@ import {
   resolveLocalTime,
   WEEKDAYS,
 } from '@ridebell/domain';
-import { captureScreen, enterText, openTab, pressControl } from '../support/actions.js';
+import {
+  captureScreen,
+  enterText,
+  openTab,
+  pressControl,
+  pressControls,
+} from '../support/actions.js';
 import { test } from '../support/previewTest.js';
 
 const LONG_NAME = 'Whitcomb Academy extended day program, north side';
@@ -25,10 +31,6 @@ async function openManifests(openApp, account) {
   const page = await openApp(account);
   await openTab(page, 'Manifests');
   return page;
-}
-
-async function pressControls(page, names) {
-  for (const name of names) await pressControl(page, name);
 }
 
 async function showDate(page, today, date) {

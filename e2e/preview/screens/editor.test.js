@@ -1,10 +1,13 @@
 import { addRiders, createProvider } from '@ridebell/dev/fixtures/index.js';
-import { captureScreen, enterText, getControl, openTab, pressControl } from '../support/actions.js';
+import {
+  captureScreen,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+} from '../support/actions.js';
 import { test } from '../support/previewTest.js';
-
-async function pressControls(page, names) {
-  for (const name of names) await pressControl(page, name);
-}
 
 async function openNewManifest(openApp, account) {
   const page = await openApp(account);

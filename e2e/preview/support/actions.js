@@ -16,6 +16,10 @@ export function pressControl(page, name) {
   return getControl(page, name).click();
 }
 
+export async function pressControls(page, names) {
+  for (const name of names) await pressControl(page, name);
+}
+
 export function enterText(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
 }
