@@ -10,16 +10,16 @@ export default function CenterPin({ isSet }) {
   const color = isSet ? colors.accent : colors.foregroundSubtle;
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View style={styles.pin}>
-        <View style={[styles.head, { borderColor: color }]} />
-        <View style={[styles.stem, { backgroundColor: color }]} />
-      </View>
       <View style={styles.status} accessibilityLiveRegion="polite">
         {isSet ? (
           <IconLine icon="checkmark-circle" tone="success" text="Pin set" />
         ) : (
           <IconLine icon="move" tone="accent" text="Move the map to set the pin" />
         )}
+      </View>
+      <View style={styles.pin}>
+        <View style={[styles.head, { borderColor: color }]} />
+        <View style={[styles.stem, { backgroundColor: color }]} />
       </View>
     </View>
   );

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   frame: {
     flexBasis: MAP_HEIGHT,
     flexGrow: 1,
-    flexShrink: 1,
+    flexShrink: 3,
     justifyContent: 'center',
     marginTop: spacing.smallGap,
     borderTopWidth: 1,

@@ -69,7 +69,6 @@ export default function PlaceEditorSheet({
         {/* On iOS, a drag on a Google map also scrolls any scroll view that contains it. */}
         <PinMap form={form} />
         <ScrollContent style={styles.fields}>
-          <PinSources form={form} onChoosePlace={() => setIsChoosingPlace(true)} />
           {!isAddressFixed && (
             <>
               <FormTextField
@@ -93,6 +92,7 @@ export default function PlaceEditorSheet({
               />
             </>
           )}
+          <PinSources form={form} onChoosePlace={() => setIsChoosingPlace(true)} />
           <FormTextField
             form={form}
             name="coordinates"
@@ -119,6 +119,6 @@ export default function PlaceEditorSheet({
 }
 
 const styles = StyleSheet.create({
-  // The keyboard takes its space from the map once the fields are at `minHeight`.
+  // `minHeight` keeps one field visible above the keyboard, which takes the map's space instead.
   fields: { flexBasis: 230, flexGrow: 3, minHeight: 108 },
 });
