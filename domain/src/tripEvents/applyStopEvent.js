@@ -45,6 +45,8 @@ function listTransitions(ride, stopType) {
 
 function isAllowedByStatus(manifest, stop, kind) {
   if (isUnstartedManifest(manifest)) return kind === 'cancel_stop';
+  // A cancelled draft sends no alerts, so an applied event would go unnoticed.
+  if (manifest.isPublished === false) return false;
   // A driver who is offline learns of a cancellation late, and may have riders on board by then.
   if (manifest.status === 'cancelled') {
     return kind === 'check_in' || kind === 'check_out' || (kind === 'arrive' && isOpenStop(stop));

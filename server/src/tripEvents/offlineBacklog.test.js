@@ -233,3 +233,15 @@ test('a reassigned driver gets only the results', async () => {
 
   assert.deepEqual(Object.keys(response), ['results']);
 });
+
+test('a check-in on a manifest that became a draft and was deleted alerts dispatch', async () => {
+  const trip = await createTripScenario(server);
+  await editManifest(trip, { status: 'draft' });
+  await trip.admin.api.delete(`/manifests/${trip.manifest.id}`);
+
+  await sendStopEvent(trip.driver, 'check_in', trip.pickup);
+
+  assert.deepEqual(await listAlertBodies(trip.admin, 'event_rejected'), [
+    'Check-in for Maya Chen at 07:30 by Sam Ortiz (driver) was not accepted. This trip was cancelled.',
+  ]);
+});
