@@ -19,7 +19,7 @@ function canRepeat({ manifest }) {
 
 function formatRepetition({ source, plan }) {
   if (isRepeatingPlan(plan)) return formatWeekdays(plan.weekdays);
-  return canRepeat(source) ? 'Never' : 'This date only';
+  return canRepeat(source) ? 'Never' : 'This date';
 }
 
 export default function PlanFields({ editor }) {
@@ -79,7 +79,7 @@ export default function PlanFields({ editor }) {
         <SelectorRow
           isCompact
           icon="repeat"
-          label="Repeats"
+          label={canRepeat(source) ? 'Repeats' : 'Applies to'}
           value={formatRepetition(editor)}
           isInvalid={isInvalid('weekdays')}
           disabled={!canRepeat(source)}

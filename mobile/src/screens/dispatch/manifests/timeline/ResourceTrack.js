@@ -24,7 +24,6 @@ export default function ResourceTrack({ row, resourceType, hours, selection, pin
           tone={isFree || !resource ? 'neutral' : undefined}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.name}
         >
           {name}
         </AppText>
@@ -57,5 +56,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.tinyGap,
     backgroundColor: colors.background,
   },
-  name: { fontSize: 13 },
 });

@@ -2,6 +2,7 @@ import { formatCount } from '@ridebell/domain';
 import { useState } from 'react';
 import IconLine from '../../../../components/display/IconLine';
 import TimeZoneNotice from '../../../../components/display/TimeZoneNotice';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import Screen from '../../../../components/layout/Screen';
 import Section from '../../../../components/layout/Section';
 import QueryList from '../../../../components/lists/QueryList';
@@ -48,18 +49,25 @@ export default function SubstitutionScreen({ route }) {
   const emptyText = originalId
     ? `This ${resourceType} has no trips left on these dates`
     : `Choose the ${resourceType} to see the trips that need a substitute`;
+  // The fields fill a small screen, so a load failure is shown in the footer instead of the list.
+  const footer = query.isLoadingError ? (
+    <ErrorBanner error={query.error} onRetry={query.refetch} />
+  ) : (
+    <SubstitutionFooter substitution={substitution} trips={trips} />
+  );
 
   return (
-    <Screen
-      title="Substitution"
-      footer={<SubstitutionFooter substitution={substitution} trips={trips} />}
-    >
+    <Screen title="Substitution" footer={footer}>
       <QueryList
-        query={originalId ? query : EMPTY_QUERY}
+        query={originalId && !query.isLoadingError ? query : EMPTY_QUERY}
         items={trips}
         canRefresh={false}
         header={header}
-        emptyState={<IconLine icon="information-circle-outline" text={emptyText} />}
+        emptyState={
+          query.isLoadingError ? null : (
+            <IconLine icon="information-circle-outline" text={emptyText} />
+          )
+        }
         renderRow={(trip) => <AffectedTripRow trip={trip} />}
       />
     </Screen>
