@@ -72,10 +72,14 @@ async function loadGroupRiders(database, summaries) {
   return database.select(MANIFEST_RIDER_COLUMNS).from(riders).where(isAnyOf(riders.id, riderIds));
 }
 
+export function loadManifestSummaries(database, manifestIds) {
+  return querySummaries(database, { manifestIds });
+}
+
 /** Loads manifests, soft-deleted ones included, in chronological order. */
 export async function loadManifests(database, manifestIds) {
   if (manifestIds.length === 0) return [];
-  const summaries = await querySummaries(database, { manifestIds });
+  const summaries = await loadManifestSummaries(database, manifestIds);
   const stopRows = await queryStops(database, { manifestIds });
   const stopsByManifestId = groupBy(stopRows, (stop) => stop.manifestId);
   const riderById = indexById(await loadGroupRiders(database, summaries));

@@ -1,16 +1,17 @@
 import { addMilliseconds, DAY_MS, sortBy } from '@ridebell/domain';
 import { and, desc, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { manifests, stops } from '../db/schema/index.js';
-import { listsAnyGroupRider } from '../manifests/manifestConditions.js';
+import { listsGroupRider } from '../manifests/manifestConditions.js';
 
 const LOOKBACK_MS = 30 * DAY_MS;
 const IS_VISIBLE_MANIFEST = and(manifests.isPublished, isNull(manifests.deletedAt));
 
-async function listLatestStopEvents(database, riderId, since) {
+const queryLatestStopEvent = definePreparedQuery('latest_stop_event', (database) => {
   const lastEntry = sql`${stops.eventHistory} -> -1`;
   const eventStops = alias(stops, 'event_stops');
-  const rows = await database
+  return database
     .select({
       entry: lastEntry,
       manifestId: stops.manifestId,
@@ -22,8 +23,8 @@ async function listLatestStopEvents(database, riderId, since) {
     .innerJoin(eventStops, eq(eventStops.id, sql`(${lastEntry} ->> 'stopId')::uuid`))
     .where(
       and(
-        eq(stops.riderId, riderId),
-        gte(stops.scheduledAt, since),
+        eq(stops.riderId, sql.placeholder('riderId')),
+        gte(stops.scheduledAt, sql.placeholder('since')),
         isNotNull(lastEntry),
         isNull(stops.deletedAt),
         IS_VISIBLE_MANIFEST,
@@ -31,11 +32,10 @@ async function listLatestStopEvents(database, riderId, since) {
     )
     .orderBy(desc(sql`${lastEntry} ->> 'at'`), stops.scheduledAt)
     .limit(1);
-  return rows.map(({ entry, ...fields }) => ({ ...entry, ...fields }));
-}
+});
 
-async function listLatestGroupEvents(database, riderId, since) {
-  const rows = await database
+const queryLatestGroupEvent = definePreparedQuery('latest_group_event', (database) =>
+  database
     .select({
       manifestId: manifests.id,
       at: manifests.lastEventAt,
@@ -45,23 +45,24 @@ async function listLatestGroupEvents(database, riderId, since) {
     .from(manifests)
     .where(
       and(
-        listsAnyGroupRider([riderId]),
+        listsGroupRider(sql.placeholder('riderId')),
         isNotNull(manifests.groupStatus),
-        gte(manifests.lastEventAt, since),
+        gte(manifests.lastEventAt, sql.placeholder('since')),
         IS_VISIBLE_MANIFEST,
       ),
     )
     .orderBy(desc(manifests.lastEventAt))
-    .limit(1);
-  return rows.map((row) => ({ kind: 'group_status', ...row }));
-}
+    .limit(1),
+);
 
 /** Returns the rider's latest event of the last 30 days that was not undone, or null. */
 export async function findLatestEvent({ database, clock }, riderId) {
-  const since = addMilliseconds(clock.now(), -LOOKBACK_MS);
+  const values = { riderId, since: addMilliseconds(clock.now(), -LOOKBACK_MS) };
+  const stopRows = await queryLatestStopEvent(database, values);
+  const groupRows = await queryLatestGroupEvent(database, values);
   const events = [
-    ...(await listLatestStopEvents(database, riderId, since)),
-    ...(await listLatestGroupEvents(database, riderId, since)),
+    ...stopRows.map(({ entry, ...fields }) => ({ ...entry, ...fields })),
+    ...groupRows.map((row) => ({ kind: 'group_status', ...row })),
   ];
   return sortBy(events, (event) => event.at).at(-1) ?? null;
 }

@@ -2,11 +2,11 @@ import { and, asc, desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { HttpError } from './errors.js';
 
-function encodeCursor(values) {
-  return Buffer.from(JSON.stringify(values)).toString('base64url');
-}
+// `sortKeys` is a list of `{ column, schema, getValue(row) }` that orders rows uniquely.
 
-function decodeCursor(cursor, schema) {
+/** Returns the sort key values of the last row of the previous page. */
+export function decodeCursor(sortKeys, cursor) {
+  const schema = z.tuple(sortKeys.map((key) => key.schema));
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
@@ -18,43 +18,40 @@ function decodeCursor(cursor, schema) {
   }
 }
 
-/**
- * Returns `(query, condition, { limit, cursor }) => query`, which limits a query to the rows of one
- * page and the first row of the next. The parameters are those of `definePagination`.
- */
-export function definePageSelection(sortKeys, { isDescending = false } = {}) {
-  const columns = sortKeys.map((key) => key.column);
-  const cursorSchema = z.tuple(sortKeys.map((key) => key.schema));
-
-  function createCursorCondition(cursor) {
-    if (!cursor) return undefined;
-    const values = decodeCursor(cursor, cursorSchema);
-    return isDescending ? sql`${columns} < ${values}` : sql`${columns} > ${values}`;
-  }
-
-  return (query, condition, { limit, cursor }) =>
-    query
-      .where(and(condition, createCursorCondition(cursor)))
-      .orderBy(...columns.map(isDescending ? desc : asc))
-      .limit(limit + 1);
-}
-
-/**
- * Defines keyset pagination over `sortKeys`, a list of `{ column, schema, getValue(row) }` that
- * orders rows uniquely. Returns `(query, condition, { limit, cursor }) => { items, nextCursor }`.
- */
-export function definePagination(sortKeys, options) {
-  const selectPage = definePageSelection(sortKeys, options);
-  return async (query, condition, { limit, cursor }) => {
-    const rows = await selectPage(query, condition, { limit, cursor });
-    const items = rows.slice(0, limit);
-    const nextCursor =
-      rows.length > limit ? encodeCursor(sortKeys.map((key) => key.getValue(items.at(-1)))) : null;
-    return { items, nextCursor };
-  };
+/** Returns `{ items, nextCursor }` for the `rows` of a query that was limited to `limit + 1`. */
+export function createPage(sortKeys, rows, limit) {
+  if (rows.length <= limit) return createSinglePage(rows);
+  const items = rows.slice(0, limit);
+  const values = sortKeys.map((key) => key.getValue(items.at(-1)));
+  return { items, nextCursor: Buffer.from(JSON.stringify(values)).toString('base64url') };
 }
 
 /** Wraps a list that is short enough to have one page. */
 export function createSinglePage(items) {
   return { items, nextCursor: null };
+}
+
+/** Orders `query` by `columns`, and limits it to `rowCount` rows that follow `cursorValues`, if given. */
+export function selectPageRows(
+  query,
+  condition,
+  { columns, isDescending, cursorValues, rowCount },
+) {
+  const followsCursor = isDescending
+    ? sql`${columns} < ${cursorValues}`
+    : sql`${columns} > ${cursorValues}`;
+  return query
+    .where(and(condition, cursorValues && followsCursor))
+    .orderBy(...columns.map(isDescending ? desc : asc))
+    .limit(rowCount);
+}
+
+/** Defines keyset pagination. Returns `(query, condition, { limit, cursor }) => { items, nextCursor }`. */
+export function definePagination(sortKeys, { isDescending = false } = {}) {
+  const columns = sortKeys.map((key) => key.column);
+  return async (query, condition, { limit, cursor }) => {
+    const cursorValues = cursor ? decodeCursor(sortKeys, cursor) : undefined;
+    const selection = { columns, isDescending, cursorValues, rowCount: limit + 1 };
+    return createPage(sortKeys, await selectPageRows(query, condition, selection), limit);
+  };
 }

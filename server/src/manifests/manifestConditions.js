@@ -52,9 +52,14 @@ export function listsAnyGroupRider(riderIds) {
   return sql`${manifests.kind} = 'group' and ${manifests.riderIds} && ${sql.param(riderIds)}::uuid[]`;
 }
 
+/** `riderId` may be a placeholder. */
+export function listsGroupRider(riderId) {
+  return sql`${manifests.kind} = 'group' and ${manifests.riderIds} && array[${riderId}::uuid]`;
+}
+
 export function carriesRider(riderId) {
   return sql`${manifests.id} in (
     select manifest_id from stops where rider_id = ${riderId} and deleted_at is null
-    union select id from manifests where ${listsAnyGroupRider([riderId])}
+    union select id from manifests where ${listsGroupRider(riderId)}
   )`;
 }
