@@ -13,17 +13,22 @@ const TONE_ICONS = {
   neutral: 'information-circle',
 };
 
-/** A tinted message. `action` is `{ label, onPress }`. */
+/**
+ * A tinted message. `action` is `{ label, onPress }`. With `hasWideMessage`, `message` also takes the
+ * width below the icon and the action.
+ */
 export default function Banner({
   tone = 'danger',
   icon = TONE_ICONS[tone],
   title,
   message,
   action,
+  hasWideMessage = false,
 }) {
   const { backgroundColor, borderColor } = tones[tone];
   return (
     <Row
+      wraps={hasWideMessage}
       accessibilityRole="alert"
       accessibilityLiveRegion="polite"
       style={[styles.banner, { backgroundColor, borderColor }]}
@@ -33,9 +38,14 @@ export default function Banner({
         <AppText variant="label" tone={tone === 'neutral' ? undefined : tone}>
           {title}
         </AppText>
-        {Boolean(message) && <AppText variant="caption">{message}</AppText>}
+        {Boolean(message) && !hasWideMessage && <AppText variant="caption">{message}</AppText>}
       </View>
       {Boolean(action) && <TextButton {...action} style={styles.action} />}
+      {hasWideMessage && (
+        <AppText variant="caption" style={styles.wideMessage}>
+          {message}
+        </AppText>
+      )}
     </Row>
   );
 }
@@ -49,4 +59,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%' },
+  wideMessage: { width: '100%', marginTop: -spacing.gap, paddingBottom: 10 },
 });

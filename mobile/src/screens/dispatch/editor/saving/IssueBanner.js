@@ -53,6 +53,7 @@ export default function IssueBanner({ editor }) {
       title={isOverlapError ? formatOverlapTitle(plan, issue) : issue.message}
       message={sentences.filter(Boolean).join(' ')}
       action={action}
+      hasWideMessage={isOverlapError}
     />
   );
 }
