@@ -1,10 +1,9 @@
 import { createTripScenario, requestLink, sendEvent } from '@ridebell/dev/fixtures/index.js';
-import { captureScreen, expectText, pressControl } from '../support/actions.js';
 import { test } from '../support/previewTest.js';
+import { captureRequestStates } from '../support/requestStates.js';
 
 const RIDER_NAME = 'Maximiliana Featherstonehaugh-Oyelaran';
 
-// Each screen is `[name, controls that open it, URL that it requests, text once it has loaded]`.
 const SCREEN_SEQUENCES = [
   {
     title: "a driver's Today",
@@ -53,25 +52,6 @@ async function createLongNameScenario(server) {
   return scenario;
 }
 
-/** Holds the requests for `url`. Resolves to a function that fails them and all later ones. */
-async function holdRequests(context, url) {
-  const heldRoutes = [];
-  const failRequest = (route) => route.fulfill({ status: 503 });
-  await context.route(url, (route) => heldRoutes.push(route));
-  return async function failRequests() {
-    await context.route(url, failRequest);
-    await Promise.all(heldRoutes.map(failRequest));
-  };
-}
-
-/** Makes the app refetch. A press on Retry would race with the refetch after a socket reconnection. */
-function returnToForeground(page) {
-  return page.evaluate(() => {
-    globalThis.previewAdapters.appState.setForeground(false);
-    globalThis.previewAdapters.appState.setForeground(true);
-  });
-}
-
 for (const { title, role, screens } of SCREEN_SEQUENCES) {
   test(`the loading, error and offline states of ${title}`, async ({
     browser,
@@ -79,24 +59,7 @@ for (const { title, role, screens } of SCREEN_SEQUENCES) {
     openApp,
   }) => {
     const scenario = await createLongNameScenario(server);
-    const [context] = browser.contexts();
-    // A tab's badge requests its data before the screen opens.
-    const failFunctions = await Promise.all(screens.map(([, , url]) => holdRequests(context, url)));
-    const page = await openApp(scenario[role]);
 
-    for (const [index, [name, controls, url, loadedText]] of screens.entries()) {
-      for (const control of controls) await pressControl(page, control);
-      await captureScreen(page, `${name}-loading`, 'Loading');
-
-      await failFunctions[index]();
-      await captureScreen(page, `${name}-error`, 'Retry');
-
-      await context.unroute(url);
-      await returnToForeground(page);
-      await expectText(page, loadedText);
-      await context.setOffline(true);
-      await captureScreen(page, `${name}-offline`, /offline/i);
-      await context.setOffline(false);
-    }
+    await captureRequestStates(browser, () => openApp(scenario[role]), screens);
   });
 }

@@ -1,4 +1,4 @@
-import { captureScreen, expectText, pressControl, pressControls } from './actions.js';
+import { captureScreen, expectText, getControl, pressControls } from './actions.js';
 
 /** Holds the requests for `url`. Resolves to a function that fails them and all later ones. */
 async function holdRequests(context, url) {
@@ -9,6 +9,11 @@ async function holdRequests(context, url) {
     await context.route(url, failRequest);
     await Promise.all(heldRoutes.map(failRequest));
   };
+}
+
+/** Does not wait for Retry, which the refetch after a socket reconnection can have removed. */
+function retryFailedRequest(page) {
+  return getControl(page, 'Retry').evaluateAll(([button]) => button?.click());
 }
 
 /**
@@ -29,7 +34,7 @@ export async function captureRequestStates(browser, openPage, screens) {
     await captureScreen(page, `${name}-error`, 'Retry');
 
     await context.unroute(url);
-    await pressControl(page, 'Retry');
+    await retryFailedRequest(page);
     await expectText(page, loadedText);
     await context.setOffline(true);
     await captureScreen(page, `${name}-offline`, /offline/i);
