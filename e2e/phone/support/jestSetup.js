@@ -1,5 +1,12 @@
 // Replaces the native parts of the UI libraries. Device modules are replaced by the fake adapters.
+import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// The preset reports version 1000, for which React Navigation takes a deprecated code path.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 15;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import ConfirmationDialog from '../components/feedback/ConfirmationDialog';
+import CoverableView from '../components/layout/CoverableView';
 
 const ConfirmationContext = createContext(null);
 
@@ -30,7 +31,7 @@ export default function ConfirmationProvider({ children }) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <CoverableView isCovered={request !== null}>{children}</CoverableView>
       {request && <ConfirmationDialog {...request.dialogProps} onAnswer={answerRequest} />}
     </ConfirmationContext>
   );

@@ -2,7 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
+import SheetHost from '../components/sheets/SheetHost';
 import { useServices } from '../context/ServicesProvider';
 import { navigationTheme } from '../styles/libraryThemes';
 
@@ -30,13 +30,13 @@ export default function RootStack({ routes, initialState }) {
       initialState={initialState}
       onReady={openInviteLink}
     >
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
           {Object.entries(routes).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

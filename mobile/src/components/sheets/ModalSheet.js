@@ -15,6 +15,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { DISCARD_CONFIRMATION } from '../../hooks/useDiscardGuard';
 import { colors, radii, spacing } from '../../styles/tokens';
 import SheetHeader from './SheetHeader';
+import { useSheetVisibility } from './SheetHost';
 
 const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_DISTANCE = 120;
@@ -50,6 +51,7 @@ export default function ModalSheet({
   }
 
   useBackButton(closeSheet);
+  useSheetVisibility(isFocused);
   useEffect(() => {
     Animated.timing(progress, {
       toValue: 1,
