@@ -5,15 +5,20 @@ import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
 import ItemList from '../../../components/lists/ItemList';
 
-const MAX_LISTED_ROWS = 200;
+// Bounds the height of one card, which the list can't virtualize.
+const MAX_ROWS_PER_GROUP = 100;
 
 /** Lists `{ message, rowNumbers }`, rarest first, so that a repeated error hides no other. */
 function groupRowErrors(rowErrors) {
-  const groups = [...groupBy(rowErrors, (error) => error.message)].map(([message, errors]) => ({
-    message,
-    rowNumbers: errors.map((error) => String(error.row)),
-  }));
-  return sortBy(groups, (group) => group.rowNumbers.length);
+  const errorLists = [...groupBy(rowErrors, (error) => error.message).values()];
+  const groups = [];
+  for (const errors of sortBy(errorLists, (list) => list.length)) {
+    for (let start = 0; start < errors.length; start += MAX_ROWS_PER_GROUP) {
+      const rowNumbers = errors.slice(start, start + MAX_ROWS_PER_GROUP).map((error) => error.row);
+      groups.push({ message: errors[0].message, rowNumbers });
+    }
+  }
+  return groups;
 }
 
 function renderErrorGroup({ message, rowNumbers }) {
@@ -22,7 +27,7 @@ function renderErrorGroup({ message, rowNumbers }) {
     <Card>
       <Column gap="tinyGap">
         <AppText variant="subtitle">{message}</AppText>
-        <AppText tone="neutral">{`${noun} ${formatList(rowNumbers, MAX_LISTED_ROWS)}`}</AppText>
+        <AppText tone="neutral">{`${noun} ${formatList(rowNumbers)}`}</AppText>
       </Column>
     </Card>
   );
@@ -33,7 +38,7 @@ export default function RowErrorList({ report: { rowErrors, rowErrorCount } }) {
   return (
     <ItemList
       items={groupRowErrors(rowErrors)}
-      keyExtractor={(group) => group.message}
+      keyExtractor={({ message, rowNumbers }) => `${rowNumbers[0]} ${message}`}
       header={
         <Banner
           title={`The file has ${formatCount(rowErrorCount, 'problem')}`}
