@@ -147,3 +147,13 @@ test('leaving with unsaved input asks first', async () => {
 
   await expectText('Discard your changes?');
 });
+
+test('a sheet hides the screen under it from screen readers', async () => {
+  const { admin } = await createProvider(server);
+  await openRecords(admin, 'Vehicles');
+
+  await pressControl(/^More/);
+
+  await expectText('Import riders');
+  expect(screen.queryByLabelText('Vehicles')).toBeNull();
+});

@@ -5,7 +5,14 @@ import {
   createTripScenario,
   requestLink,
 } from '@ridebell/dev/fixtures/index.js';
-import { captureScreen, enterText, getControl, openTab, pressControl } from '../support/actions.js';
+import {
+  captureScreen,
+  chooseFile,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+} from '../support/actions.js';
 import { test } from '../support/previewTest.js';
 
 const ROSTER = [
@@ -22,13 +29,6 @@ async function openRecords(openApp, account) {
   const page = await openApp(account);
   await openTab(page, 'Records');
   return page;
-}
-
-async function chooseFile(page, buttonLabel, content) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, buttonLabel);
-  const file = { name: 'Fall roster.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  await (await fileChooser).setFiles(file);
 }
 
 test('vehicles, drivers and clients', async ({ openApp, demo }) => {

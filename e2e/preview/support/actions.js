@@ -12,8 +12,10 @@ export function getControl(page, name) {
   return controls.and(page.locator(ON_TOP_SCREEN)).last();
 }
 
-export function pressControl(page, name) {
-  return getControl(page, name).click();
+export async function pressControl(page, name) {
+  // Chromium draws a background tab about once a second, and a click waits for two frames.
+  await page.bringToFront();
+  await getControl(page, name).click();
 }
 
 export async function pressControls(page, names) {
@@ -39,4 +41,11 @@ export async function captureScreen(page, name, expectedText) {
   await page.screenshot({
     path: fileURLToPath(new URL(`${test.info().project.name}/${name}.png`, SCREENSHOT_DIRECTORY)),
   });
+}
+
+export async function chooseFile(page, buttonLabel, content) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressControl(page, buttonLabel);
+  const file = { name: 'Fall roster.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  await (await fileChooser).setFiles(file);
 }
