@@ -6,7 +6,7 @@ import { systemClock } from '@ridebell/server/src/adapters/systemClock.js';
 
 const PRODUCTION_ENTRY_URL = new URL('../../server/index.js', import.meta.url);
 // The same as in the `start` script of package.json.
-const NODE_ARGUMENTS = ['--heap-growing-percent=50'];
+const NODE_ARGUMENTS = ['--heap-growing-percent=50', '--max-semi-space-size=32'];
 const LISTENING_MESSAGE = 'Server is listening';
 const ERROR_LOG_PATTERN = /^\{"level":[56]0/;
 

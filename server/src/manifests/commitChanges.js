@@ -39,13 +39,17 @@ export async function commitChanges(transaction, changes, listAlerts) {
     ...change,
     after: createChangeRevision(change),
   }));
-  await storeInBatches(transaction, revisedChanges);
-
   const versions = revisedChanges.flatMap(({ before, after }) =>
     before ? [before, after] : [after],
   );
   const audience = await loadManifestAudience(database, versions);
-  await storeAlerts(transaction, await listAlerts(audience, revisedChanges));
+
+  // The alerts are composed while PostgreSQL writes. Neither may outlive the transaction.
+  const alertListing = listAlerts(audience, revisedChanges);
+  const storing = storeInBatches(transaction, revisedChanges);
+  await Promise.allSettled([alertListing, storing]);
+  await storing;
+  await storeAlerts(transaction, await alertListing);
 
   const storedManifests = revisedChanges.map((change) => change.after);
   transaction.afterCommit(() => {

@@ -43,6 +43,7 @@ async function listIndividualBookings(database, { riderIds, startAt, endAt, cond
         isAnyOf(riderId, riderIds),
         isNearPeriod,
         isNull(stops.deletedAt),
+        overlapsPeriod(startAt, endAt),
         IS_SCHEDULED_OR_RUNNING,
         condition,
       ),
@@ -88,11 +89,11 @@ async function listGroupBookings(database, { riderIds, startAt, endAt, condition
  */
 export async function listRiderBookings(database, organization, search) {
   if (search.riderIds.length === 0) return [];
-  const bookings = [
-    ...(await listIndividualBookings(database, search)),
-    ...(await listGroupBookings(database, search)),
-  ];
-  return bookings.map(({ manifest, ...booking }) => ({
+  const bookingLists = await Promise.all([
+    listIndividualBookings(database, search),
+    listGroupBookings(database, search),
+  ]);
+  return bookingLists.flat().map(({ manifest, ...booking }) => ({
     ...booking,
     manifestName: formatManifestName(manifest, organization),
   }));
