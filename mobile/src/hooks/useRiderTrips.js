@@ -3,11 +3,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesProvider';
 import { useSession } from '../context/SessionProvider';
 import { invalidateScopes, QUERY_SCOPES } from '../services/queryClient';
+import { waitAtMost } from '../utils/promises';
 import { getCurrentInstant } from './useClock';
 import { usePagedQuery } from './usePagedQuery';
 import { useRecord } from './useRecords';
 
 const TRIP_PAGE_SIZE = 20;
+const CURRENT_RIDERS_TIMEOUT_MS = 2000;
 
 function getLinkedRidersOptions(api) {
   return {
@@ -22,12 +24,14 @@ export function useLinkedRiders() {
   return useQuery({ ...getLinkedRidersOptions(api), refetchInterval: 5 * MINUTE_MS });
 }
 
-/** Returns a function that resolves to the user's current riders, or to the cached ones if the request fails. */
+/** Returns a function that resolves to the user's current riders, or to the cached ones if the request fails or is slow. */
 export function useFetchLinkedRiders() {
   const options = getLinkedRidersOptions(useServices().api);
   const queryClient = useQueryClient();
   return async function fetchLinkedRiders() {
-    await queryClient.prefetchQuery({ ...options, retry: false });
+    const request = queryClient.prefetchQuery({ ...options, retry: false });
+    const isCached = queryClient.getQueryData(options.queryKey) !== undefined;
+    await (isCached ? waitAtMost(request, CURRENT_RIDERS_TIMEOUT_MS) : request);
     return queryClient.getQueryData(options.queryKey)?.items ?? [];
   };
 }

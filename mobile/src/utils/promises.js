@@ -13,3 +13,12 @@ export function createOperationQueue() {
     return lastOperation;
   };
 }
+
+/** Settles with `promise`, or resolves to undefined after `timeoutMs` if that is sooner. */
+export function waitAtMost(promise, timeoutMs) {
+  let timer;
+  const timeout = new Promise((resolve) => {
+    timer = setTimeout(resolve, timeoutMs);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
