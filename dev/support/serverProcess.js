@@ -34,7 +34,7 @@ export async function startServerProcess(
   let exit;
   let port = 0;
 
-  async function start() {
+  async function spawnChild() {
     child = spawn(process.execPath, [...NODE_ARGUMENTS, fileURLToPath(entryUrl)], {
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
@@ -55,20 +55,20 @@ export async function startServerProcess(
   }
 
   /** Resolves to the exit code, which is null if `signal` ended the process. */
-  async function stop(signal) {
+  async function stopChild(signal) {
     child.kill(signal);
     const [exitCode] = await exit;
     return exitCode;
   }
 
-  await start();
+  await spawnChild();
   return {
     apiUrl: `http://127.0.0.1:${port}`,
     clock: systemClock,
     getPid: () => child.pid,
     /** Starts the server again on the same port, after `close` or `kill`. */
-    start,
-    close: () => stop('SIGTERM'),
-    kill: () => stop('SIGKILL'),
+    start: spawnChild,
+    close: () => stopChild('SIGTERM'),
+    kill: () => stopChild('SIGKILL'),
   };
 }

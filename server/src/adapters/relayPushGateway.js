@@ -1,5 +1,6 @@
 import { request as createHttpRequest } from 'node:http';
 import { request as createHttpsRequest } from 'node:https';
+import { text as readText } from 'node:stream/consumers';
 import { ALERT_CHANNEL_ID, SECOND_MS } from '@ridebell/domain';
 
 // Shorter than the outbox lease, so that no other process resends a push that is still in flight.
@@ -8,29 +9,19 @@ const RELAY_PLATFORM_NUMBERS = { ios: 1, android: 2 };
 const UNREGISTERED_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/;
 
 /** Resolves to the text of a successful response. `fetch` takes several times the CPU per request. */
-function postJson(url, body) {
+async function postJson(url, body) {
   const createRequest = url.startsWith('https:') ? createHttpsRequest : createHttpRequest;
-  return new Promise((resolve, reject) => {
-    const request = createRequest(url, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-    });
-    const timer = setTimeout(() => {
-      request.destroy(new Error(`Push relay did not respond within ${REQUEST_TIMEOUT_MS} ms`));
-    }, REQUEST_TIMEOUT_MS);
-    request.on('close', () => clearTimeout(timer));
-    request.on('error', reject);
-    request.on('response', (response) => {
-      const chunks = [];
-      response.on('data', (chunk) => chunks.push(chunk));
-      response.on('error', reject);
-      response.on('end', () => {
-        if (response.statusCode < 300) resolve(Buffer.concat(chunks).toString());
-        else reject(new Error(`Push relay responded with status ${response.statusCode}`));
-      });
-    });
-    request.end(JSON.stringify(body));
+  const options = {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  };
+  const response = await new Promise((resolve, reject) => {
+    createRequest(url, options, resolve).on('error', reject).end(JSON.stringify(body));
   });
+  const responseText = await readText(response);
+  if (response.statusCode < 300) return responseText;
+  throw new Error(`Push relay responded with status ${response.statusCode}`);
 }
 
 /** A PushGateway that posts to the operator's relay in the HTTP format of Gorush 1.23. */
