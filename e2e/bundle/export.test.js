@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { runExpo } from './runExpo.js';
@@ -23,7 +23,9 @@ describe('expo export', () => {
 
   before(async () => {
     outputDirectory = await mkdtemp(path.join(tmpdir(), 'ridebell-export-'));
-    await runExpo(['export', '--source-maps', '--output-dir', outputDirectory]);
+    // By default Metro uses one worker on two cores.
+    const workerOption = `--max-workers=${availableParallelism()}`;
+    await runExpo(['export', '--source-maps', workerOption, '--output-dir', outputDirectory]);
   });
 
   after(() => rm(outputDirectory, { recursive: true }));
