@@ -21,22 +21,34 @@ const SORT_KEYS = [
   { schema: idSchema, getValue: (row) => row.id },
 ];
 
+// The subquery hides the value from PostgreSQL's planner, which then reuses one plan. Planning
+// these queries for each value takes longer than running them.
+function createInstantPlaceholder(name) {
+  return sql`(select ${sql.placeholder(name)}::timestamptz)`;
+}
+
 const IS_UNFINISHED = sql`(${manifests.kind} = 'group' or ${stops.state} in ('pending', 'arrived', 'onboard'))`;
 const IS_STILL_EXPECTED = and(
   eq(manifests.status, 'scheduled'),
-  gte(manifests.lastStopAt, sql.placeholder('expectedSince')),
+  gte(manifests.lastStopAt, createInstantPlaceholder('expectedSince')),
 );
 
-// A trip is upcoming until it ends. A cancelled one stays until its time, so that it can be restored.
-const IS_UPCOMING = and(
-  gte(stops.scheduledAt, sql.placeholder('unfinishedSince')),
-  or(
-    and(IS_UNFINISHED, or(manifests.isActive, IS_STILL_EXPECTED)),
-    and(eq(stops.state, 'cancelled'), gte(stops.scheduledAt, sql.placeholder('now'))),
-  ),
-);
+/** A trip is upcoming until it ends. A cancelled one stays until its time, so that it can be restored. */
+function isUpcoming(timeColumn) {
+  return and(
+    gte(timeColumn, createInstantPlaceholder('unfinishedSince')),
+    or(
+      and(IS_UNFINISHED, or(manifests.isActive, IS_STILL_EXPECTED)),
+      and(eq(stops.state, 'cancelled'), gte(timeColumn, createInstantPlaceholder('now'))),
+    ),
+  );
+}
 
-function defineFirstStopsQuery(name, periodCondition, isDescending) {
+function isPast(timeColumn) {
+  return not(isUpcoming(timeColumn));
+}
+
+function defineFirstStopsQuery(name, isInPeriod, isDescending) {
   const riderId = sql.placeholder('riderId');
   const order = { isDescending, rowCount: sql.placeholder('rowCount') };
   const cursorValues = [sql.placeholder('cursorAt'), sql.placeholder('cursorId')];
@@ -51,7 +63,7 @@ function defineFirstStopsQuery(name, periodCondition, isDescending) {
           .innerJoin(manifests, eq(manifests.id, stops.manifestId)),
         and(
           stopCondition,
-          periodCondition,
+          isInPeriod(timeColumn),
           isNull(stops.deletedAt),
           manifests.isPublished,
           isNull(manifests.deletedAt),
@@ -70,11 +82,11 @@ function defineFirstStopsQuery(name, periodCondition, isDescending) {
 // Every row follows an initial cursor by its time alone, so that cursor needs no id.
 const PERIODS = {
   upcoming: {
-    queryRows: defineFirstStopsQuery('upcoming_first_stops', IS_UPCOMING, false),
+    queryRows: defineFirstStopsQuery('upcoming_first_stops', isUpcoming, false),
     initialCursor: ['-infinity', null],
   },
   past: {
-    queryRows: defineFirstStopsQuery('past_first_stops', not(IS_UPCOMING), true),
+    queryRows: defineFirstStopsQuery('past_first_stops', isPast, true),
     initialCursor: ['infinity', null],
   },
 };

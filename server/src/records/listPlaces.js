@@ -12,9 +12,10 @@ export async function listPlaces({ database, clock }, organization, { search, li
     -GROUP_STOP_LOOKBACK_DAYS,
   );
   const searchedText = sql`concat_ws(' ', place ->> 'label', place ->> 'address')`;
-  // With a join in place of the array, PostgreSQL reads the stops of every manifest.
+  // `materialized` runs the search once per place, not once per use. With a join in place of the
+  // array, PostgreSQL reads the stops of every manifest.
   const { rows } = await database.execute(sql`
-    select place from (
+    with place_uses as (
       select unnest(array[default_pickup, default_dropoff]) as place from riders
         where org_id = ${organization.id} and deleted_at is null
       union all
@@ -22,10 +23,12 @@ export async function listPlaces({ database, clock }, organization, { search, li
         select id from manifests
           where org_id = ${organization.id} and kind = 'group' and date >= ${firstDate}
       ))
-    ) as used_places
+    ), places as materialized (
+      select place, count(*) as use_count from place_uses group by place
+    )
+    select place from places
     where place ->> 'lat' is not null and ${matchesSearch(searchedText, search)}
-    group by place
-    order by count(*) desc, place ->> 'address'
+    order by use_count desc, place ->> 'address'
     limit ${limit}`);
   return createSinglePage(rows.map((row) => row.place));
 }
