@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { memoize } from './memoize.js';
+import { memoizeFunction } from './memoize.js';
 import { getDaysBetween, getLocalTime } from './time.js';
 
 export const STOP_TYPE_NOUNS = { pickup: 'pickup', dropoff: 'drop-off' };
@@ -29,7 +29,7 @@ function formatDateWithPattern(date, pattern) {
 }
 
 /** Formats a date as 'Tue 12 Jan'. */
-export const formatDate = memoize((date) => formatDateWithPattern(date, 'ccc d LLL'));
+export const formatDate = memoizeFunction((date) => formatDateWithPattern(date, 'ccc d LLL'));
 
 /** Formats a date as 'Tue 12 Jan 2027'. */
 export function formatDateWithYear(date) {

@@ -1,7 +1,7 @@
 const MAX_CACHE_SIZE = 50_000;
 
 /** Caches the results of a pure function of one argument. A full cache is emptied. */
-export function memoize(calculateValue) {
+export function memoizeFunction(calculateValue) {
   const cache = new Map();
   return (key) => {
     if (!cache.has(key)) {

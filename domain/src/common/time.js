@@ -1,5 +1,5 @@
 import { IANAZone } from 'luxon';
-import { memoize } from './memoize.js';
+import { memoizeFunction } from './memoize.js';
 
 // An instant is a UTC string in the format of Date#toISOString, so instants compare with < and >.
 // A date is 'YYYY-MM-DD' and a local time is 'HH:mm', both in the organization's time zone.
@@ -39,15 +39,15 @@ export function isValidTimeZone(timeZone) {
 }
 
 /** Returns a time zone's cached conversions. Saving a school year converts over 100,000 times. */
-const getZoneConverter = memoize((timeZone) => {
+const getZoneConverter = memoizeFunction((timeZone) => {
   const zone = IANAZone.create(timeZone);
-  const getIntervalOffset = memoize((intervalIndex) =>
+  const getIntervalOffset = memoizeFunction((intervalIndex) =>
     zone.offset(intervalIndex * OFFSET_INTERVAL_MS),
   );
   const getOffsetMinutes = (epochMs) => getIntervalOffset(Math.floor(epochMs / OFFSET_INTERVAL_MS));
   return {
     getOffsetMinutes,
-    getLocalTimestamp: memoize((instant) =>
+    getLocalTimestamp: memoizeFunction((instant) =>
       addMinutes(instant, getOffsetMinutes(Date.parse(instant))),
     ),
   };

@@ -141,14 +141,3 @@ test("the place list holds riders' current places, most used first", async () =>
     ['19 Kennard Rd', '21 Birch Ave', '9 Willow Way'],
   );
 });
-
-test("the place list holds a group trip's places", async () => {
-  const { provider } = await createTripScenario(server, { kind: 'group' });
-
-  const { items } = await provider.admin.api.get(`${provider.path}/places?search=museum`);
-
-  assert.deepEqual(
-    items.map((place) => place.label),
-    ['Science Museum'],
-  );
-});

@@ -1,4 +1,4 @@
-import { announcementSchema, formatCount, LIMITS, memoize } from '@ridebell/domain';
+import { announcementSchema, formatCount, LIMITS, memoizeFunction } from '@ridebell/domain';
 import { useState } from 'react';
 import FormTextField from '../../../../components/forms/FormTextField';
 import SubmitButton from '../../../../components/forms/SubmitButton';
@@ -14,7 +14,7 @@ export default function AnnouncementSheet({ manifest, onClose }) {
   const showToast = useToast();
   const sending = useSendAnnouncement(manifest.id);
   // The server sends each id once. A retry must keep its id, and a reworded message needs a new one.
-  const [getMessageId] = useState(() => memoize(() => adapters.createId()));
+  const [getMessageId] = useState(() => memoizeFunction(() => adapters.createId()));
 
   const form = useRequestForm({
     schema: announcementSchema,
